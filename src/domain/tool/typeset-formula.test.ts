@@ -1,0 +1,45 @@
+import { formatStepResult, typesetFormula } from './typeset-formula';
+
+const terms = {
+  a: { symbol: 'A', value: 2 },
+  b: { symbol: 'B', value: -3 },
+  c: { symbol: 'C', value: 1.5 },
+};
+
+function flattenBoxes(boxes) {
+  return boxes
+    .map((box) => {
+      if (box.type === 'fraction')
+        return `[${flattenBoxes(box.numerator)}|${flattenBoxes(box.denominator)}]`;
+      return box.text ?? `${box.type}{${flattenBoxes(box.content)}}`;
+    })
+    .join('');
+}
+
+test.each([
+  ['a - (c + 1)', '2−(1,5+1)'],
+  ['(a + c) * 0.8', '(2+1,5)×0,8'],
+  ['(a + c) / (a * c)', '[2+1,5|2×1,5]'],
+  ['a * b', '2×(−3)'],
+  ['b ** 2', '(−3)exponent{2}'],
+  ['(a / c) ** (1 / b)', '([2|1,5])exponent{1/(−3)}'],
+  ['min(a, 1) ** -1.200', 'mín(2;\u00A01)exponent{−1,200}'],
+  ['sqrt(a * c)', 'radical{2×1,5}'],
+])('typesets %s', (formula, expected) => {
+  expect(flattenBoxes(typesetFormula({ formula, terms }, 'values'))).toBe(expected);
+});
+
+test('typesets symbols in place of values', () => {
+  expect(flattenBoxes(typesetFormula({ formula: 'a * b', terms }, 'symbols'))).toBe('A×B');
+});
+
+test('refuses a formula with an unknown function', () => {
+  expect(() => typesetFormula({ formula: 'sin(a)', terms }, 'values')).toThrow(SyntaxError);
+});
+
+test.each([
+  [175, '='],
+  [143.4, '≈'],
+])('marks the result %d with %s', (value, expectedSign) => {
+  expect(formatStepResult({ value, decimals: 0 }).sign).toBe(expectedSign);
+});

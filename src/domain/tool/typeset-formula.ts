@@ -1,0 +1,135 @@
+import { appendUnit, formatNumber, formatTrimmed } from '@/domain/numbers/format-number';
+import { removeFloatError, roundTo } from '@/domain/numbers/rounding';
+
+import { type FormulaNode, type FunctionName, type Operator, parseFormula } from './formula';
+import type { FormulaStep, FormulaTerm, StepResult } from './steps';
+
+/** One horizontal element of a typeset formula. */
+export type FormulaBox =
+  | { type: 'text'; text: string; isInput?: boolean }
+  | { type: 'operator'; text: string }
+  | { type: 'fraction'; numerator: FormulaBox[]; denominator: FormulaBox[] }
+  | { type: 'exponent'; content: FormulaBox[] }
+  | { type: 'radical'; index?: string; content: FormulaBox[] };
+
+export type FormulaMode = 'symbols' | 'values';
+
+interface Scope {
+  terms: FormulaStep['terms'];
+  mode: FormulaMode;
+  /** Exponents write a division with a slash rather than as a stacked fraction. */
+  isExponent: boolean;
+}
+
+type OperationNode = Extract<FormulaNode, { type: 'operation' }>;
+
+const PRECEDENCE: Record<Operator, number> = { '+': 1, '-': 1, '*': 2, '/': 2, '**': 3 };
+const OPERATOR_SIGNS = { '+': '+', '-': '−', '*': '×', '/': '/' };
+const FUNCTION_SIGNS: Partial<Record<FunctionName, string>> = {
+  min: 'mín',
+  max: 'máx',
+  normalCdf: 'Φ',
+};
+
+export function formatTerm({ value, decimals }: FormulaTerm): string {
+  return decimals === undefined ? formatTrimmed(value) : formatNumber(value, decimals);
+}
+
+/** Formats the right-hand side of a step: "= 175" when exact, "≈ 143 mg/dL" when rounded. */
+export function formatStepResult({ value, decimals, unit }: StepResult): {
+  sign: string;
+  text: string;
+} {
+  const isExact = removeFloatError(value) === roundTo(value, decimals);
+  const numberText = isExact ? formatTrimmed(value, decimals) : formatNumber(value, decimals);
+  return { sign: isExact ? '=' : '≈', text: appendUnit(numberText, unit) };
+}
+
+function enclose(boxes: FormulaBox[], opening = '(', closing = ')'): FormulaBox[] {
+  return [{ type: 'text', text: opening }, ...boxes, { type: 'text', text: closing }];
+}
+
+function startsWithMinus([firstBox]: FormulaBox[]): boolean {
+  return firstBox?.type === 'text' && firstBox.text.startsWith('−');
+}
+
+function getPrecedence(node: FormulaNode): number {
+  return node.type === 'operation' ? PRECEDENCE[node.operator] : Infinity;
+}
+
+function typesetOperation({ operator, left, right }: OperationNode, scope: Scope): FormulaBox[] {
+  const leftBoxes = typesetNode(left, scope);
+  if (operator === '**') {
+    const needsParentheses = left.type === 'operation' || startsWithMinus(leftBoxes);
+    const content = typesetNode(right, { ...scope, isExponent: true });
+    return [...(needsParentheses ? enclose(leftBoxes) : leftBoxes), { type: 'exponent', content }];
+  }
+  const rightBoxes = typesetNode(right, scope);
+  if (operator === '/' && !scope.isExponent) {
+    return [{ type: 'fraction', numerator: leftBoxes, denominator: rightBoxes }];
+  }
+  const precedence = PRECEDENCE[operator];
+  const isAssociative = operator === '+' || operator === '*';
+  const enclosesRight =
+    getPrecedence(right) < precedence + (isAssociative ? 0 : 1) || startsWithMinus(rightBoxes);
+  return [
+    ...(getPrecedence(left) < precedence ? enclose(leftBoxes) : leftBoxes),
+    { type: 'operator', text: OPERATOR_SIGNS[operator] },
+    ...(enclosesRight ? enclose(rightBoxes) : rightBoxes),
+  ];
+}
+
+function typesetCall(name: FunctionName, operands: FormulaNode[], scope: Scope): FormulaBox[] {
+  const content = operands.flatMap((operand, index): FormulaBox[] => [
+    ...(index > 0 ? [{ type: 'text', text: ';\u00A0' } as const] : []),
+    ...typesetNode(operand, scope),
+  ]);
+  if (name === 'sqrt') return [{ type: 'radical', content }];
+  if (name === 'cbrt') return [{ type: 'radical', index: '3', content }];
+  if (name === 'abs') return enclose(content, '|', '|');
+  return enclose(content, `${FUNCTION_SIGNS[name] ?? name}(`);
+}
+
+function typesetTerm(name: string, { terms, mode }: Scope): FormulaBox {
+  const term = terms[name];
+  if (!term) throw new ReferenceError(`terms has no entry for "${name}"`);
+  if (mode === 'symbols') return { type: 'text', text: term.symbol };
+  return { type: 'text', text: formatTerm(term), isInput: term.isInput };
+}
+
+function typesetNode(node: FormulaNode, scope: Scope): FormulaBox[] {
+  switch (node.type) {
+    case 'number':
+      return [{ type: 'text', text: node.source.replace('.', ',') }];
+    case 'term':
+      return [typesetTerm(node.name, scope)];
+    case 'negation': {
+      const boxes = typesetNode(node.operand, scope);
+      const needsParentheses =
+        getPrecedence(node.operand) === PRECEDENCE['+'] || startsWithMinus(boxes);
+      return [{ type: 'text', text: '−' }, ...(needsParentheses ? enclose(boxes) : boxes)];
+    }
+    case 'operation':
+      return typesetOperation(node, scope);
+    case 'call':
+      return typesetCall(node.name, node.operands, scope);
+  }
+}
+
+export function typesetFormula(
+  { formula, terms }: Pick<FormulaStep, 'formula' | 'terms'>,
+  mode: FormulaMode,
+): FormulaBox[] {
+  return typesetNode(parseFormula(formula), { terms, mode, isExponent: false });
+}
+
+/** Groups boxes into runs that each start at an operator. A line may break only between runs. */
+export function splitAtOperators(boxes: readonly FormulaBox[]): FormulaBox[][] {
+  const runs: FormulaBox[][] = [];
+  for (const box of boxes) {
+    const currentRun = runs.at(-1);
+    if (currentRun && box.type !== 'operator') currentRun.push(box);
+    else runs.push([box]);
+  }
+  return runs;
+}
