@@ -1,0 +1,53 @@
+import Check from 'lucide-react-native/icons/check';
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Badge } from './badge';
+import { Icon } from './icon';
+import { Text } from './text';
+
+interface OptionRowProps {
+  role: 'radio' | 'checkbox';
+  value: string;
+  label: string;
+  hint?: string;
+  badge?: string;
+  isSelected: boolean;
+  onSelect: (value: string) => void;
+}
+
+export const OptionRow = memo(function OptionRow({
+  role,
+  value,
+  label,
+  hint,
+  badge,
+  isSelected,
+  onSelect,
+}: OptionRowProps) {
+  const shapeClass = role === 'radio' ? 'rounded-full' : 'rounded-[7px]';
+  const markClasses = isSelected ? 'border-primary bg-primary' : 'border-control-border';
+  return (
+    <Pressable
+      role={role}
+      aria-checked={isSelected}
+      aria-label={label}
+      accessibilityHint={[badge, hint].filter(Boolean).join('. ')}
+      onPress={() => onSelect(value)}
+      className={`min-h-14 flex-row items-center gap-3 px-3.5 py-2 active:opacity-70 ${isSelected ? 'bg-primary-soft' : 'bg-surface'}`}
+    >
+      <View className={`h-6 w-6 items-center justify-center border-2 ${shapeClass} ${markClasses}`}>
+        {isSelected && <Icon glyph={Check} size={15} color="onPrimary" strokeWidth={3} />}
+      </View>
+      <View className="flex-1">
+        <Text>{label}</Text>
+        {hint ? (
+          <Text size="caption" color="muted">
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+      {badge ? <Badge text={badge} isSelected={isSelected} /> : null}
+    </Pressable>
+  );
+});

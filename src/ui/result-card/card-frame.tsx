@@ -1,0 +1,71 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { CardColors } from '@/domain/tool/result';
+import { useColors } from '@/ui/theme';
+import { MAX_FONT_SCALE, SHADOWS } from '@/ui/tokens';
+
+/** The heights of the text, which follows the font scale, and of the rest of the card. */
+const HEIGHTS = { full: { text: 82, fixed: 48 }, compact: { text: 36, fixed: 16 } };
+
+export function useCardColors(overrides?: CardColors): CardColors {
+  const colors = useColors();
+  return (
+    overrides ?? {
+      gradient: [colors.resultStart, colors.resultEnd],
+      text: colors.resultText,
+      textMuted: colors.resultMuted,
+    }
+  );
+}
+
+const Gradient = memo(function Gradient({
+  startColor,
+  endColor,
+}: {
+  startColor: string;
+  endColor: string;
+}) {
+  return (
+    <LinearGradient
+      colors={[startColor, endColor]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+});
+
+interface CardFrameProps {
+  colors: CardColors;
+  isCompact?: boolean;
+  children: ReactNode;
+}
+
+/** The result card's surface. Its height does not depend on its content. */
+export function CardFrame({ colors, isCompact, children }: CardFrameProps): ReactNode {
+  const { t } = useTranslation('tool');
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const { text, fixed } = HEIGHTS[isCompact ? 'compact' : 'full'];
+  const [startColor, endColor] = colors.gradient;
+  const layoutClasses = isCompact
+    ? 'flex-row items-center gap-2 rounded-field px-3.5'
+    : 'justify-between rounded-result px-[17px] pb-2.5 pt-3';
+  return (
+    <View
+      role="summary"
+      aria-label={t('card.label')}
+      className={`overflow-hidden border border-result-border ${layoutClasses}`}
+      style={{
+        height: text * fontScale + fixed,
+        backgroundColor: endColor,
+        boxShadow: SHADOWS.raised,
+      }}
+    >
+      <Gradient startColor={startColor} endColor={endColor} />
+      {children}
+    </View>
+  );
+}

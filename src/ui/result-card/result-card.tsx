@@ -1,0 +1,200 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { BandScale as BandScaleData, Severity } from '@/domain/tool/bands';
+import type { CardColors } from '@/domain/tool/result';
+import { Button } from '@/ui/button';
+import { SeverityChip } from '@/ui/severity-chip';
+import { Text, type TextSize } from '@/ui/text';
+
+import { BandScale, type Progress, ProgressScale } from './band-scale';
+import { CardFrame, useCardColors } from './card-frame';
+
+export interface ResultCardProps {
+  title: string;
+  /** Follows the title, in its own case. */
+  subtitle?: string;
+  /** Absent while there is no result. */
+  valueText?: string;
+  unit?: string;
+  secondaryValue?: { valueText: string; unit: string };
+  /** Without a severity, the chip states progress rather than a clinical meaning. */
+  chip?: { label: string; severity?: Severity };
+  summary?: string;
+  scale?: BandScaleData;
+  progress?: Progress;
+  colors?: CardColors;
+  isCompact?: boolean;
+}
+
+const MAX_LENGTH_BY_SIZE = { result: 7, title: 11 };
+
+function getValueSize(valueText: string): TextSize {
+  if (valueText.length <= MAX_LENGTH_BY_SIZE.result) return 'result';
+  return valueText.length <= MAX_LENGTH_BY_SIZE.title ? 'title' : 'large';
+}
+
+interface QuantityProps {
+  valueText: string;
+  unit?: string;
+  size: TextSize;
+  colors: CardColors;
+}
+
+function Quantity({ valueText, unit, size, colors }: QuantityProps): ReactNode {
+  return (
+    <View className="flex-row items-baseline gap-1.5">
+      <Text size={size} font="display" style={{ color: colors.text }}>
+        {valueText}
+      </Text>
+      {unit ? (
+        <Text size="caption" style={{ color: colors.textMuted }}>
+          {unit}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+function CardTitle({
+  title,
+  subtitle,
+  colors,
+}: {
+  title: string;
+  subtitle?: string;
+  colors: CardColors;
+}): ReactNode {
+  return (
+    <Text
+      size="label"
+      font="strong"
+      numberOfLines={1}
+      className="tracking-[0.4px]"
+      style={{ color: colors.textMuted }}
+    >
+      {[title.toUpperCase(), subtitle].filter(Boolean).join(' · ')}
+    </Text>
+  );
+}
+
+function StatusChip({
+  label,
+  severity,
+  isSmall,
+}: {
+  label: string;
+  severity?: Severity;
+  isSmall?: boolean;
+}): ReactNode {
+  if (severity) return <SeverityChip label={label} severity={severity} isSmall={isSmall} />;
+  return (
+    <View className="shrink rounded-field bg-[#FFFFFF24] px-2.5 py-1">
+      <Text size="caption" font="strong" color="resultText" className="text-center">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function ResultCard(props: ResultCardProps): ReactNode {
+  const {
+    title,
+    subtitle,
+    valueText,
+    unit,
+    secondaryValue,
+    chip,
+    summary,
+    scale,
+    progress,
+    isCompact,
+  } = props;
+  const colors = useCardColors(props.colors);
+  const hasScale = Boolean(scale ?? progress);
+  const summaryText = (
+    <Text
+      size="caption"
+      numberOfLines={hasScale && !isCompact ? 1 : 2}
+      adjustsFontSizeToFit
+      className="shrink"
+      style={{ color: colors.textMuted }}
+    >
+      {summary}
+    </Text>
+  );
+  const status = (
+    <View className="shrink grow flex-row justify-end">
+      {chip && <StatusChip {...chip} isSmall={isCompact} />}
+      {secondaryValue && (
+        <Quantity {...secondaryValue} size={isCompact ? 'header' : 'large'} colors={colors} />
+      )}
+    </View>
+  );
+
+  if (isCompact) {
+    return (
+      <CardFrame colors={colors} isCompact>
+        {valueText ? (
+          <Quantity valueText={valueText} unit={unit} size="large" colors={colors} />
+        ) : (
+          summaryText
+        )}
+        {valueText ? status : null}
+      </CardFrame>
+    );
+  }
+  return (
+    <CardFrame colors={colors}>
+      <CardTitle title={title} subtitle={subtitle} colors={colors} />
+      <View className="grow flex-row items-center gap-3">
+        <Quantity
+          valueText={valueText ?? '—'}
+          unit={unit}
+          size={getValueSize(valueText ?? '')}
+          colors={colors}
+        />
+        {status}
+      </View>
+      {summary ? summaryText : null}
+      <View className="pt-1">
+        {scale && <BandScale {...scale} />}
+        {progress && <ProgressScale {...progress} />}
+      </View>
+    </CardFrame>
+  );
+}
+
+interface NotApplicableCardProps {
+  title: string;
+  reason: string;
+  action?: { label: string; onPress: () => void };
+  isCompact?: boolean;
+}
+
+/** Takes the place of ResultCard, at the same height, when the tool does not apply. */
+export function NotApplicableCard({
+  title,
+  reason,
+  action,
+  isCompact,
+}: NotApplicableCardProps): ReactNode {
+  const colors = useCardColors();
+  return (
+    <CardFrame colors={colors} isCompact={isCompact}>
+      {!isCompact && <CardTitle title={title} colors={colors} />}
+      <View className="flex-1 justify-center">
+        <Text
+          size={isCompact || action ? 'caption' : 'body'}
+          font="strong"
+          color="resultText"
+          numberOfLines={isCompact || action ? 2 : 4}
+          adjustsFontSizeToFit
+        >
+          {reason}
+        </Text>
+      </View>
+      {action && !isCompact && <Button {...action} variant="soft" isSmall className="self-start" />}
+    </CardFrame>
+  );
+}
