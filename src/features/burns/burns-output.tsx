@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { burnsDefinition } from '@/domain/tools/burns/definition';
+import { useEvaluation } from '@/features/tool/session-context';
+import { DetailCard } from '@/ui/detail-card';
+
+import { FluidTimeline } from './fluid-timeline';
+import { ReferralCard } from './referral-card';
+
+export function BurnsOutput(): ReactNode {
+  const { outcome } = useEvaluation(burnsDefinition);
+  const output = outcome.status === 'complete' ? outcome.result.output : undefined;
+  return (
+    <>
+      {output?.fluids && (
+        <DetailCard group={output.fluids.group}>
+          <FluidTimeline plan={output.fluids.plan} />
+        </DetailCard>
+      )}
+      {output && <DetailCard group={output.areaGroup} />}
+      <ReferralCard burn={output?.burn} />
+    </>
+  );
+}

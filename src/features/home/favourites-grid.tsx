@@ -1,0 +1,54 @@
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { findEntry } from '@/features/catalogue/catalogue';
+import { openEntry } from '@/features/catalogue/catalogue-entry';
+import { usePreferences } from '@/features/shell/app-storage';
+import { Card } from '@/ui/card';
+import { Icon, IconTile } from '@/ui/icon';
+import { ScalePressable } from '@/ui/scale-pressable';
+import { Text } from '@/ui/text';
+
+export function FavouritesGrid(): ReactNode {
+  const { t } = useTranslation('home');
+  const entries = usePreferences(({ favouriteIds }) => favouriteIds).flatMap(
+    (id) => findEntry(id) ?? [],
+  );
+
+  if (entries.length === 0) {
+    return (
+      <View className="min-h-14 flex-row items-center gap-3 rounded-card border border-dashed border-control-border px-4 py-2.5">
+        <Icon glyph={Star} color="primary" />
+        <Text size="caption" color="muted" className="max-w-[236px] flex-1">
+          {t('favouritesEmpty')}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <View role="group" aria-label={t('favourites')} className="-m-1 flex-row flex-wrap">
+      {entries.map((entry) => (
+        <ScalePressable key={entry.id} onPress={() => openEntry(entry)} className="w-1/2 p-1">
+          <Card className="min-h-16 grow flex-row items-center gap-2 py-2 pl-2.5 pr-1">
+            <IconTile glyph={entry.icon} />
+            <View className="flex-1">
+              <Text
+                font="strong"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                className="tracking-[-0.2px]"
+              >
+                {entry.shortTitle}
+              </Text>
+              <Text size="caption" color="muted" numberOfLines={1} adjustsFontSizeToFit>
+                {entry.shortSubtitle}
+              </Text>
+            </View>
+          </Card>
+        </ScalePressable>
+      ))}
+    </View>
+  );
+}

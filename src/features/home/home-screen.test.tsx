@@ -1,0 +1,70 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { CATALOGUE } from '@/features/catalogue/catalogue';
+import { enterText, pressButton, selectOption } from '@test/actions';
+import { loadTools } from '@test/load-tools';
+import { renderApp, restartApp } from '@test/render-app';
+
+const SEARCH_FIELD = 'Buscar escore, fórmula ou sigla';
+
+test('lists every tool directory in the catalogue once', () => {
+  const listedIds = CATALOGUE.filter((entry) => !entry.href).map(({ id }) => id);
+
+  expect(listedIds.sort()).toEqual(
+    loadTools(require)
+      .map(({ id }) => id)
+      .sort(),
+  );
+});
+
+test('explains how to add the first favourite', async () => {
+  await renderApp();
+
+  expect(screen.getByText('Toque na estrela de uma ferramenta para fixá-la aqui')).toBeVisible();
+});
+
+test('opens a tool that was found by a synonym typed without accents', async () => {
+  await renderApp();
+  await enterText(SEARCH_FIELD, ' PERFIL lipidico');
+
+  await pressButton(/^Colesterol LDL/);
+
+  expect(screen.getByLabelText('Triglicérides')).toBeVisible();
+});
+
+test('says when nothing matches', async () => {
+  await renderApp();
+
+  await enterText(SEARCH_FIELD, 'xyzzy');
+
+  expect(screen.getByText('Nenhuma ferramenta encontrada')).toBeVisible();
+});
+
+test('a category chip hides the tools of other categories', async () => {
+  await renderApp();
+
+  await selectOption('Laboratório');
+
+  expect(screen.queryByText('Queimaduras')).toBeNull();
+});
+
+test('lists the newest favourite first after a restart', async () => {
+  const services = await renderApp('/tool/ldl');
+  await pressButton('Adicionar aos favoritos');
+  await restartApp(services, '/tool/burns');
+  await pressButton('Adicionar aos favoritos');
+
+  await restartApp(services);
+
+  expect(screen.getByLabelText('Favoritos')).toHaveTextContent(/^Queimaduras.*LDL/);
+});
+
+test('keeps a recent tool after a restart', async () => {
+  const services = await renderApp('/tool/ldl');
+
+  await restartApp(services);
+
+  expect(
+    within(screen.getByLabelText('Recentes')).getByRole('button', { name: 'LDL' }),
+  ).toBeVisible();
+});

@@ -1,0 +1,63 @@
+import { memo, type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CATALOGUE } from '@/features/catalogue/catalogue';
+import type { CatalogueEntry } from '@/features/catalogue/catalogue-entry';
+import { usePreferences } from '@/features/shell/app-storage';
+import { Logo } from '@/ui/logo';
+import { Screen, ScreenScrollView } from '@/ui/screen';
+import { SearchField } from '@/ui/search-field';
+import { SectionLabel } from '@/ui/section-label';
+import { Text } from '@/ui/text';
+
+import { CategoryBrowser } from './category-browser';
+import { FavouritesGrid } from './favourites-grid';
+import { RecentsRow } from './recents-row';
+import { SearchResults } from './search-results';
+
+const Overview = memo(function Overview({ entries }: { entries: readonly CatalogueEntry[] }) {
+  const { t } = useTranslation('home');
+  return (
+    <ScreenScrollView>
+      <SectionLabel className="mt-1">{t('favourites')}</SectionLabel>
+      <FavouritesGrid />
+      <RecentsRow />
+      <CategoryBrowser entries={entries} />
+    </ScreenScrollView>
+  );
+});
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation(['home', 'common']);
+  const [query, setQuery] = useState('');
+  const gfrDefault = usePreferences(({ settings }) => settings.gfrDefault);
+  const entries = useMemo(
+    () => [
+      ...CATALOGUE.filter(({ id }) => id === gfrDefault),
+      ...CATALOGUE.filter(({ id }) => id !== gfrDefault),
+    ],
+    [gfrDefault],
+  );
+
+  return (
+    <Screen isTab>
+      <View className="gap-3.5 px-margin pb-3 pt-3">
+        <View className="flex-row items-center gap-2.5">
+          <Logo size={36} />
+          <Text role="heading" size="title" font="display" color="primary">
+            {t('common:appName')}
+          </Text>
+        </View>
+        <SearchField placeholder={t('searchPlaceholder')} query={query} onChangeQuery={setQuery} />
+      </View>
+      {query.trim() === '' ? (
+        <Overview entries={entries} />
+      ) : (
+        <ScreenScrollView>
+          <SearchResults entries={entries} query={query} onClearQuery={() => setQuery('')} />
+        </ScreenScrollView>
+      )}
+    </Screen>
+  );
+}

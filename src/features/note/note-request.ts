@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import { create } from 'zustand';
+
+export interface NoteRequest {
+  title: string;
+  subtitle?: string;
+  placeholder?: string;
+  initialNote?: string;
+  /** Stores note. The editor closes when this resolves, and keeps the text when it rejects. */
+  saveNote(note: string): Promise<void>;
+}
+
+export const useNoteRequest = create<{ request: NoteRequest | null }>(() => ({ request: null }));
+
+export function openNoteEditor(request: NoteRequest): void {
+  useNoteRequest.setState({ request });
+  router.navigate('/note');
+}

@@ -1,0 +1,130 @@
+import { Redirect, useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { countCharacters, MAX_NOTE_LENGTH } from '@/domain/tool/saved-calculation';
+import { Button } from '@/ui/button';
+import { ConfirmDialog } from '@/ui/confirm-dialog';
+import { FadeIn } from '@/ui/fade-in';
+import { useBottomPadding } from '@/ui/screen';
+import { goBack } from '@/ui/screen-header';
+import { Text } from '@/ui/text';
+import { TextField } from '@/ui/text-field';
+
+import { type NoteRequest, useNoteRequest } from './note-request';
+
+function NoteEditor({
+  title,
+  subtitle,
+  placeholder,
+  initialNote = '',
+  saveNote,
+}: NoteRequest): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [note, setNote] = useState(initialNote);
+  const [status, setStatus] = useState<'editing' | 'saving' | 'failed' | 'saved'>('editing');
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  const characterCount = countCharacters(note);
+  const isTooLong = characterCount > MAX_NOTE_LENGTH;
+
+  usePreventRemove(note.trim() !== initialNote && status !== 'saved', ({ data }) =>
+    setBlockedAction(data.action),
+  );
+  useEffect(() => {
+    if (status === 'saved') goBack();
+  }, [status]);
+
+  function submitNote(): void {
+    setStatus('saving');
+    saveNote(note.trim()).then(
+      () => setStatus('saved'),
+      () => setStatus('failed'),
+    );
+  }
+
+  return (
+    <View
+      className="shrink gap-2.5 rounded-t-sheet border-t border-border bg-surface px-margin pt-5"
+      style={{ paddingBottom: useBottomPadding() }}
+    >
+      <View>
+        <Text role="heading" size="header" font="strong">
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text size="caption" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <TextField
+        aria-label={t('note.label')}
+        placeholder={placeholder ?? t('note.placeholder')}
+        value={note}
+        onChangeText={setNote}
+        multiline
+        autoFocus
+        textAlignVertical="top"
+        className={`h-28 min-h-12 shrink rounded-field border-2 bg-surface-alt p-3 font-regular text-[16px] ${isTooLong ? 'border-critical' : 'border-primary'}`}
+      />
+      <View className="flex-row gap-3">
+        <Text role="alert" size="caption" color="criticalText" className="flex-1">
+          {isTooLong
+            ? t('note.tooLong', { max: MAX_NOTE_LENGTH })
+            : status === 'failed' && t('note.saveFailed')}
+        </Text>
+        <Text
+          size="caption"
+          font="mono"
+          color={isTooLong ? 'criticalText' : 'muted'}
+        >{`${characterCount}/${MAX_NOTE_LENGTH}`}</Text>
+      </View>
+      <View className="flex-row gap-2">
+        <Button label={t('cancel')} variant="outline" onPress={goBack} />
+        <Button
+          label={t('note.save')}
+          onPress={submitNote}
+          isDisabled={isTooLong || status === 'saving' || status === 'saved'}
+          className="flex-1"
+        />
+      </View>
+      {blockedAction && (
+        <ConfirmDialog
+          title={t('note.discardTitle')}
+          message={t('note.discardMessage')}
+          confirmLabel={t('note.discard')}
+          cancelLabel={t('note.keepEditing')}
+          isDestructive
+          onConfirm={() => navigation.dispatch(blockedAction)}
+          onCancel={() => setBlockedAction(undefined)}
+        />
+      )}
+    </View>
+  );
+}
+
+/** A sheet over the previous screen that edits the note passed to openNoteEditor. */
+export function NoteScreen(): ReactNode {
+  const { t } = useTranslation();
+  const request = useNoteRequest((state) => state.request);
+  const insets = useSafeAreaInsets();
+  if (!request) return <Redirect href="/" />;
+  return (
+    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim">
+      <Pressable
+        role="button"
+        aria-label={t('close')}
+        onPress={goBack}
+        className="flex-1"
+        style={{ minHeight: insets.top }}
+      />
+      <FadeIn motion="sheet">
+        <NoteEditor {...request} />
+      </FadeIn>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,62 @@
+import { t } from 'i18next';
+import { createStore, type StoreApi } from 'zustand';
+
+import type { Settings } from '@/domain/settings';
+import type { Database } from '@/storage/database';
+import { deleteFavourite, insertFavourite } from '@/storage/favourites';
+import { insertRecent, MAX_RECENT_COUNT } from '@/storage/recents';
+import { writeSetting } from '@/storage/settings';
+import { showSnackbar } from '@/ui/snackbar';
+
+export interface StoredPreferences {
+  settings: Settings;
+  favouriteIds: readonly string[];
+  recentIds: readonly string[];
+}
+
+export interface Preferences extends StoredPreferences {
+  toggleFavourite(toolId: string): void;
+  addRecent(toolId: string): void;
+  changeSetting<Key extends keyof Settings>(key: Key, value: Settings[Key]): void;
+}
+
+function reportWriteFailure(): void {
+  showSnackbar({ text: t('changeNotSaved') });
+}
+
+/** Holds the preferences in memory. A change applies at once and is then written to database. */
+export function createPreferencesStore(
+  database: Database,
+  storedPreferences: StoredPreferences,
+  getNowMs: () => number,
+): StoreApi<Preferences> {
+  return createStore<Preferences>((setState, getState) => ({
+    ...storedPreferences,
+
+    toggleFavourite(toolId) {
+      const { favouriteIds } = getState();
+      const isFavourite = favouriteIds.includes(toolId);
+      setState({
+        favouriteIds: isFavourite
+          ? favouriteIds.filter((id) => id !== toolId)
+          : [toolId, ...favouriteIds],
+      });
+      const write = isFavourite
+        ? deleteFavourite(database, toolId)
+        : insertFavourite(database, toolId, getNowMs());
+      write.catch(reportWriteFailure);
+    },
+
+    addRecent(toolId) {
+      const otherIds = getState().recentIds.filter((id) => id !== toolId);
+      setState({ recentIds: [toolId, ...otherIds].slice(0, MAX_RECENT_COUNT) });
+      // The user did not ask for this write, so its failure must not interrupt a calculation.
+      insertRecent(database, toolId, getNowMs()).catch(() => undefined);
+    },
+
+    changeSetting(key, value) {
+      setState({ settings: { ...getState().settings, [key]: value } });
+      writeSetting(database, key, value).catch(reportWriteFailure);
+    },
+  }));
+}

@@ -1,0 +1,138 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { formatTrimmed } from '@/domain/numbers/format-number';
+import type { ChoiceInput, Option } from '@/domain/tool/inputs';
+import { Badge } from '@/ui/badge';
+import { Card, Divider } from '@/ui/card';
+import { FadeIn } from '@/ui/fade-in';
+import { Icon } from '@/ui/icon';
+import { OptionRow } from '@/ui/option-row';
+import { RowLabel } from '@/ui/row-label';
+import { Text } from '@/ui/text';
+
+import { useSessionState, useToolSession } from '../session-context';
+
+interface ChoiceRowsProps {
+  inputKey: string;
+  input: ChoiceInput;
+  entry: string;
+  onSelect: (value: string) => void;
+}
+
+const FRAME_CLASSES = {
+  expanded: 'border-solid border-primary bg-surface',
+  answered: 'border-solid border-surface bg-surface',
+  unanswered: 'border-dashed border-control-border bg-background',
+};
+
+function useOptionBadges(inputKey: string): (option: Option) => string | undefined {
+  const badges = useSessionState(({ evaluation }) => evaluation.preview.optionBadges?.[inputKey]);
+  return ({ value, badge, points }) =>
+    badges?.[value] ?? badge ?? (points === undefined ? undefined : formatTrimmed(points));
+}
+
+function RadioList({ inputKey, input, entry, onSelect }: ChoiceRowsProps): ReactNode {
+  const getBadge = useOptionBadges(inputKey);
+  return (
+    <View role="radiogroup" aria-label={input.label}>
+      {input.options.map((option, index) => (
+        <Fragment key={option.value}>
+          {index > 0 && <Divider />}
+          <OptionRow
+            role="radio"
+            value={option.value}
+            label={option.label}
+            hint={option.hint}
+            badge={getBadge(option)}
+            isSelected={option.value === entry}
+            onSelect={onSelect}
+          />
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+export function ChoiceRows(props: ChoiceRowsProps): ReactNode {
+  return (
+    <Card>
+      <RadioList {...props} />
+    </Card>
+  );
+}
+
+function AnswerSummary({
+  inputKey,
+  label,
+  answer,
+}: {
+  inputKey: string;
+  label: string;
+  answer: Option;
+}): ReactNode {
+  const badge = useOptionBadges(inputKey)(answer);
+  return (
+    <>
+      <Icon glyph={CircleCheck} size={24} color="primary" />
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text color="muted">{label}</Text>
+        <Text font="strong">{answer.shortLabel ?? answer.label}</Text>
+      </View>
+      {badge ? <Badge text={badge} /> : null}
+    </>
+  );
+}
+
+/** A score item: its options while it is expanded, and its answer afterwards. */
+export function CollapsibleChoice(props: ChoiceRowsProps): ReactNode {
+  const { inputKey, input, entry } = props;
+  const { t } = useTranslation('tool');
+  const session = useToolSession();
+  const isExpanded = useSessionState(({ expandedKey }) => expandedKey === inputKey);
+  const answer = input.options.find(({ value }) => value === entry);
+  const collapsedState = answer ? 'answered' : 'unanswered';
+
+  return (
+    <View
+      className={`overflow-hidden rounded-card border ${FRAME_CLASSES[isExpanded ? 'expanded' : collapsedState]}`}
+    >
+      <Pressable
+        role="button"
+        aria-expanded={isExpanded}
+        onPress={() => session.expandInput(isExpanded ? undefined : inputKey)}
+        className="min-h-14 flex-row items-center gap-3 px-3.5 py-2 active:opacity-70"
+      >
+        {isExpanded && <RowLabel label={input.label} caption={input.hint} />}
+        {!isExpanded && answer && (
+          <AnswerSummary inputKey={inputKey} label={input.label} answer={answer} />
+        )}
+        {!isExpanded && !answer && (
+          <>
+            <Text color="muted" className="flex-1">
+              {input.label}
+            </Text>
+            {input.isOptional && (
+              <Text size="caption" color="muted">
+                {t('field.optional')}
+              </Text>
+            )}
+          </>
+        )}
+        {(isExpanded || !answer) && (
+          <Icon glyph={isExpanded ? ChevronUp : ChevronDown} size={18} color="muted" />
+        )}
+      </Pressable>
+      {isExpanded && (
+        <FadeIn>
+          <Divider />
+          <RadioList {...props} />
+        </FadeIn>
+      )}
+    </View>
+  );
+}

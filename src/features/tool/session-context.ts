@@ -1,0 +1,41 @@
+import { createContext, use } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { ToolDefinition } from '@/domain/tool/definition';
+import type { Evaluation } from '@/domain/tool/evaluate-tool';
+import type { Inputs } from '@/domain/tool/inputs';
+
+import type { SessionState, ToolSession } from './tool-session';
+
+export const ToolSessionContext = createContext<ToolSession | null>(null);
+
+/** The evaluation for the content under the form. It follows the result card by one frame. */
+export const DeferredEvaluationContext = createContext<Evaluation | null>(null);
+
+export function useToolSession(): ToolSession {
+  const session = use(ToolSessionContext);
+  if (!session) throw new Error('useToolSession requires a ToolSessionContext provider');
+  return session;
+}
+
+/** Subscribes to part of the session. The component renders when that part changes shallowly. */
+export function useSessionState<Selection>(select: (state: SessionState) => Selection): Selection {
+  return useStore(useToolSession().store, useShallow(select));
+}
+
+/** Gives a tool's Output component the evaluation, typed by the tool's definition. */
+export function useEvaluation<Definitions extends Inputs, Output>(
+  definition: ToolDefinition<Definitions, Output>,
+): Evaluation<Definitions, Output> {
+  const session = useToolSession();
+  const evaluation = use(DeferredEvaluationContext);
+  const isOfDefinition = (candidate: unknown): candidate is Evaluation<Definitions, Output> =>
+    candidate !== null && session.definition.inputs === definition.inputs;
+  if (!isOfDefinition(evaluation)) {
+    throw new Error(
+      'useEvaluation must be called from the Output view of the tool that definition describes',
+    );
+  }
+  return evaluation;
+}

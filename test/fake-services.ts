@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+
+import { TEST_NOW } from './evaluate';
+import { createTestConnection } from './sqlite';
+
+/** Creates a network whose connectivity the test changes with setOnline. */
+export function createFakeNetwork(isInitiallyOnline = false) {
+  const listeners = new Set<(isOnline: boolean) => void>();
+  let isOnline = isInitiallyOnline;
+  return {
+    isOnline: async () => isOnline,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    setOnline(isNowOnline: boolean) {
+      isOnline = isNowOnline;
+      listeners.forEach((listener) => listener(isOnline));
+    },
+  };
+}
+
+/** Creates the services of an offline device. Tests read `connection` and set `clock.nowMs`. */
+export async function createFakeServices(overrides = {}) {
+  const connection = await createTestConnection();
+  const clock = { nowMs: TEST_NOW.getTime() };
+  return {
+    connection,
+    clock,
+    openSqlite: async () => connection,
+    getNowMs: () => clock.nowMs,
+    createUuid: randomUUID,
+    copyText: jest.fn(async () => {}),
+    shareText: jest.fn(async () => {}),
+    playHaptic: jest.fn(),
+    network: createFakeNetwork(),
+    ...overrides,
+  };
+}

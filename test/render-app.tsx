@@ -1,0 +1,31 @@
+import { act, renderRouter, screen } from 'expo-router/testing-library';
+
+import { ServicesContext } from '@/services/services-context';
+
+import { createFakeServices } from './fake-services';
+
+const FRAME_MS = 20;
+
+/** Lets pending promises settle and draws the next frames. */
+export async function flushUpdates() {
+  for (let frameIndex = 0; frameIndex < 3; frameIndex++) {
+    await act(() => jest.advanceTimersByTimeAsync(FRAME_MS));
+  }
+}
+
+/** Starts the whole app at url and returns its services. */
+export async function renderApp(url = '/', existingServices?) {
+  const services = existingServices ?? (await createFakeServices());
+  renderRouter('src/app', {
+    initialUrl: url,
+    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+  });
+  await flushUpdates();
+  return services;
+}
+
+/** Discards all state in memory and starts the app again on the same database. */
+export async function restartApp(services, url = '/') {
+  screen.unmount();
+  await renderApp(url, services);
+}
