@@ -1,10 +1,18 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
 
 import { Root } from '@/root';
 import { createPhoneServices } from '@/services/phone-services';
 
-const services = createPhoneServices();
+import { createLabelStandIns } from './label-stand-ins';
+import { createPreviewAlertServices } from './preview-alerts';
+
+const services = {
+  ...createPhoneServices(),
+  ...createLabelStandIns(),
+  ...(Platform.OS === 'web' && createPreviewAlertServices()),
+};
 
 registerRootComponent(() => <Root services={services} />);

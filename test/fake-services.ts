@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { TEST_NOW } from './evaluate';
+import { createFakeAlertServices } from './fake-alerts';
+import { createFakeLabelServices } from './fake-labels';
+import { createFakeStatsServices } from './fake-stats';
 import { createTestConnection } from './sqlite';
 
 /** Creates a network whose connectivity the test changes with setOnline. */
@@ -23,6 +26,7 @@ export function createFakeNetwork(isInitiallyOnline = false) {
 /** Creates the services of an offline device. Tests read `connection` and set `clock.nowMs`. */
 export async function createFakeServices(overrides = {}) {
   const connection = await createTestConnection();
+  const keepAwakeTags = new Set<string>();
   const clock = { nowMs: TEST_NOW.getTime() };
   return {
     connection,
@@ -33,7 +37,15 @@ export async function createFakeServices(overrides = {}) {
     copyText: jest.fn(async () => {}),
     shareText: jest.fn(async () => {}),
     playHaptic: jest.fn(),
+    keepAwakeTags,
+    keepScreenAwake(tag) {
+      keepAwakeTags.add(tag);
+      return () => void keepAwakeTags.delete(tag);
+    },
     network: createFakeNetwork(),
+    ...createFakeAlertServices(),
+    ...createFakeLabelServices(),
+    ...createFakeStatsServices(),
     ...overrides,
   };
 }

@@ -1,10 +1,14 @@
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, notificationAsync, selectionAsync } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Share } from 'react-native';
 
+import { createAlertServices } from './phone-alerts';
+import { createLabelServices } from './phone-labels';
+import { createStatsServices } from './phone-stats';
 import type { HapticKind, Services } from './services';
 
 const DATABASE_NAME = 'abaco.db';
@@ -18,12 +22,21 @@ function playHaptic(kind: HapticKind): void {
   void playFeedback();
 }
 
+function keepScreenAwake(tag: string): () => void {
+  // Both calls reject on Android while no activity is in the foreground, when neither matters.
+  activateKeepAwakeAsync(tag).catch(() => undefined);
+  return () => void deactivateKeepAwake(tag).catch(() => undefined);
+}
+
 function isReachable({ isConnected, isInternetReachable }: NetworkState): boolean {
   return isConnected === true && isInternetReachable !== false;
 }
 
 export function createPhoneServices(): Services {
   return {
+    ...createAlertServices(),
+    ...createLabelServices(),
+    ...createStatsServices(),
     openSqlite: () => openDatabaseAsync(DATABASE_NAME),
     getNowMs: () => Date.now(),
     createUuid: () => randomUUID(),
@@ -34,6 +47,7 @@ export function createPhoneServices(): Services {
       await Share.share({ message: text });
     },
     playHaptic,
+    keepScreenAwake,
     network: {
       isOnline: async () => isReachable(await getNetworkStateAsync()),
       subscribe(listener) {

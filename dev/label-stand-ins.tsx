@@ -1,0 +1,5 @@
+import type { LabelServices } from '@/services/labels';
+
+export function createLabelStandIns(): Partial<LabelServices> {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { AlertServices } from '@/services/alerts';
+
+export function createPreviewAlertServices(): Partial<AlertServices> {
+  return {};
+}

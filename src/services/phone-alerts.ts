@@ -1,0 +1,5 @@
+import type { AlertServices } from './alerts';
+
+export function createAlertServices(): AlertServices {
+  return {};
+}

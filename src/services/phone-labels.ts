@@ -1,0 +1,5 @@
+import type { LabelServices } from './labels';
+
+export function createLabelServices(): LabelServices {
+  return {};
+}

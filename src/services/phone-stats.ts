@@ -1,0 +1,5 @@
+import type { StatsServices } from './stats';
+
+export function createStatsServices(): StatsServices {
+  return {};
+}
