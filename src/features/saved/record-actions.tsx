@@ -1,0 +1,116 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share2 from 'lucide-react-native/icons/share-2';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { type NoteRequest, openNoteEditor } from '@/features/note/note-request';
+import { useCopyText } from '@/features/shell/use-copy-text';
+import { useServices } from '@/services/services-context';
+import { Button, IconButton } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { ConfirmDialog } from '@/ui/confirm-dialog';
+import { Icon, IconTile } from '@/ui/icon';
+import { BottomBar } from '@/ui/screen';
+import { goBack } from '@/ui/screen-header';
+import { showSnackbar } from '@/ui/snackbar';
+import { Text } from '@/ui/text';
+
+interface NoteCardProps extends Pick<NoteRequest, 'subtitle' | 'saveNote'> {
+  note: string;
+}
+
+/** A saved record's note. Pressing it opens the note editor. */
+export function NoteCard({ note, subtitle, saveNote }: NoteCardProps): ReactNode {
+  const { t } = useTranslation('saved');
+  const title = t(note ? 'record.editNote' : 'record.addNote');
+  return (
+    <Card>
+      <Pressable
+        role="button"
+        aria-label={note ? `${title}: ${note}` : title}
+        onPress={() => openNoteEditor({ title, subtitle, initialNote: note, saveNote })}
+        className="flex-row gap-3 p-3.5 active:bg-primary-soft"
+      >
+        <IconTile glyph={StickyNote} />
+        <Text
+          font={note ? 'regular' : 'strong'}
+          color={note ? 'text' : 'primary'}
+          className="flex-1 self-center"
+        >
+          {note || title}
+        </Text>
+        <View className="pt-2.5">
+          <Icon glyph={Pencil} size={18} color="muted" />
+        </View>
+      </Pressable>
+    </Card>
+  );
+}
+
+interface RecordActionBarProps {
+  /** The plain text that is copied and shared. */
+  text: string;
+  /** The question that confirms the deletion. */
+  deleteTitle: string;
+  /** The screen closes when this resolves, and stays with a message when it rejects. */
+  deleteRecord(): Promise<void>;
+  /** The bar's wide button. Without it, sharing takes that place. */
+  mainAction?: { label: string; onPress: () => void };
+}
+
+/** The footer of a saved record's page: delete, copy and share. */
+export function RecordActionBar({
+  text,
+  deleteTitle,
+  deleteRecord,
+  mainAction,
+}: RecordActionBarProps): ReactNode {
+  const { t } = useTranslation('saved');
+  const { shareText } = useServices();
+  const copyText = useCopyText();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function shareRecord(): void {
+    shareText(text).catch(() => showSnackbar({ text: t('record.shareFailed') }));
+  }
+
+  function confirmDeletion(): void {
+    setIsConfirming(false);
+    deleteRecord().then(
+      () => {
+        goBack();
+        showSnackbar({ text: t('record.deleted') });
+      },
+      () => showSnackbar({ text: t('record.deleteFailed') }),
+    );
+  }
+
+  const shareAction = { label: t('record.share'), icon: Share2, onPress: shareRecord };
+  return (
+    <BottomBar>
+      <IconButton
+        icon={Trash}
+        label={t('record.delete')}
+        isOutlined
+        onPress={() => setIsConfirming(true)}
+      />
+      <IconButton icon={Copy} label={t('record.copy')} isOutlined onPress={() => copyText(text)} />
+      {mainAction && <IconButton {...shareAction} isOutlined />}
+      <Button {...(mainAction ?? shareAction)} className="flex-1" />
+      {isConfirming && (
+        <ConfirmDialog
+          title={deleteTitle}
+          message={t('record.deleteMessage')}
+          confirmLabel={t('record.confirmDelete')}
+          isDestructive
+          onConfirm={confirmDeletion}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </BottomBar>
+  );
+}
