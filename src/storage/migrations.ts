@@ -34,6 +34,18 @@ const MIGRATIONS: readonly string[] = [
   );
   CREATE INDEX saved_calculations_by_creation ON saved_calculations (created_at);
 
+  CREATE TABLE code_logs (
+    id TEXT PRIMARY KEY,
+    started_at INTEGER NOT NULL,
+    ended_at INTEGER,
+    patient_group TEXT,
+    weight_kg REAL,
+    shock_count INTEGER NOT NULL,
+    has_rosc INTEGER NOT NULL,
+    note TEXT NOT NULL CHECK (length(note) <= 500),
+    events TEXT NOT NULL
+  );
+
   CREATE TABLE stats_queue (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
     tool_id TEXT NOT NULL,
