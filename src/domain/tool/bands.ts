@@ -37,7 +37,10 @@ export interface Classification {
 const MARKER_INSET = 0.15;
 
 /** Returns the band of value. The first band also takes every value under its min. */
-export function findBand<Found extends RangeBand>(bands: readonly Found[], value: number): Found {
+export function findBand<Found extends Pick<RangeBand, 'min' | 'excludesMin'>>(
+  bands: readonly Found[],
+  value: number,
+): Found {
   const band =
     bands.findLast(({ min, excludesMin }) => (excludesMin ? value > min : value >= min)) ??
     bands[0];
