@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { Severity } from '@/domain/tool/bands';
@@ -6,26 +6,33 @@ import type { Severity } from '@/domain/tool/bands';
 import { Text } from './text';
 import { useColors } from './theme';
 
+const TRANSLUCENT_FILL = '#FFFFFF24';
+
 interface SeverityChipProps {
   label: string;
-  severity: Severity;
+  /** Without it the chip is translucent, for a status on the result card. */
+  severity?: Severity;
   isSmall?: boolean;
 }
 
-export function SeverityChip({ label, severity, isSmall }: SeverityChipProps): ReactNode {
+export const SeverityChip = memo(function SeverityChip({
+  label,
+  severity,
+  isSmall,
+}: SeverityChipProps) {
   const colors = useColors();
   return (
     <View
       className={`shrink rounded-field border ${isSmall ? 'px-2 py-px' : 'px-2.5 py-[3px]'}`}
       style={{
-        backgroundColor: colors[`${severity}Fill`],
+        backgroundColor: severity ? colors[`${severity}Fill`] : TRANSLUCENT_FILL,
         borderColor: severity === 'neutral' ? colors.border : 'transparent',
       }}
     >
       <Text
         size={isSmall ? 'label' : 'caption'}
         font="strong"
-        color={`${severity}Text`}
+        color={severity ? `${severity}Text` : 'resultText'}
         numberOfLines={2}
         className="text-center"
       >
@@ -33,4 +40,4 @@ export function SeverityChip({ label, severity, isSmall }: SeverityChipProps): R
       </Text>
     </View>
   );
-}
+});

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { BandScale as BandScaleData, Severity } from '@/domain/tool/bands';
+import type { BandScale, Severity } from '@/domain/tool/bands';
 import type { CardColors } from '@/domain/tool/result';
 import { Button } from '@/ui/button';
 import { SeverityChip } from '@/ui/severity-chip';
 import { Text, type TextSize } from '@/ui/text';
 
-import { BandScale, type Progress, ProgressScale } from './band-scale';
 import { CardFrame, useCardColors } from './card-frame';
+import { CardScale, type Progress } from './card-scale';
 
 export interface ResultCardProps {
   title: string;
@@ -21,7 +21,7 @@ export interface ResultCardProps {
   /** Without a severity, the chip states progress rather than a clinical meaning. */
   chip?: { label: string; severity?: Severity };
   summary?: string;
-  scale?: BandScaleData;
+  scale?: BandScale;
   progress?: Progress;
   colors?: CardColors;
   isCompact?: boolean;
@@ -78,25 +78,6 @@ function CardTitle({
   );
 }
 
-function StatusChip({
-  label,
-  severity,
-  isSmall,
-}: {
-  label: string;
-  severity?: Severity;
-  isSmall?: boolean;
-}): ReactNode {
-  if (severity) return <SeverityChip label={label} severity={severity} isSmall={isSmall} />;
-  return (
-    <View className="shrink rounded-field bg-[#FFFFFF24] px-2.5 py-1">
-      <Text size="caption" font="strong" color="resultText" className="text-center">
-        {label}
-      </Text>
-    </View>
-  );
-}
-
 export function ResultCard(props: ResultCardProps): ReactNode {
   const {
     title,
@@ -125,7 +106,7 @@ export function ResultCard(props: ResultCardProps): ReactNode {
   );
   const status = (
     <View className="shrink grow flex-row justify-end">
-      {chip && <StatusChip {...chip} isSmall={isCompact} />}
+      {chip && <SeverityChip {...chip} isSmall={isCompact} />}
       {secondaryValue && (
         <Quantity {...secondaryValue} size={isCompact ? 'header' : 'large'} colors={colors} />
       )}
@@ -157,10 +138,7 @@ export function ResultCard(props: ResultCardProps): ReactNode {
         {status}
       </View>
       {summary ? summaryText : null}
-      <View className="pt-1">
-        {scale && <BandScale {...scale} />}
-        {progress && <ProgressScale {...progress} />}
-      </View>
+      <CardScale scale={scale} progress={progress} />
     </CardFrame>
   );
 }

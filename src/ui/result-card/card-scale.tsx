@@ -1,0 +1,72 @@
+import { memo, type ReactNode, useDeferredValue } from 'react';
+import { View } from 'react-native';
+
+import type { BandScale } from '@/domain/tool/bands';
+import { useColors } from '@/ui/theme';
+
+/** Above this many items, progress is one bar instead of one segment for each item. */
+const MAX_PROGRESS_SEGMENTS = 10;
+const UNANSWERED_COLOR = '#FFFFFF38';
+
+export interface Progress {
+  answeredCount: number;
+  requiredCount: number;
+}
+
+interface CardScaleProps {
+  scale?: BandScale;
+  progress?: Progress;
+}
+
+interface SegmentProps {
+  color: string;
+  weight: number;
+}
+
+function listProgressSegments(
+  { answeredCount, requiredCount }: Progress,
+  answeredColor: string,
+): SegmentProps[] {
+  if (requiredCount > MAX_PROGRESS_SEGMENTS) {
+    return [
+      { color: answeredColor, weight: answeredCount },
+      { color: UNANSWERED_COLOR, weight: requiredCount - answeredCount },
+    ];
+  }
+  return Array.from({ length: requiredCount }, (_, index) => ({
+    color: index < answeredCount ? answeredColor : UNANSWERED_COLOR,
+    weight: 1,
+  }));
+}
+
+const Track = memo(function Track({ scale, progress }: CardScaleProps) {
+  const colors = useColors();
+  const segments = progress
+    ? listProgressSegments(progress, colors.resultText)
+    : scale?.segments.map((severity) => ({ color: colors[severity], weight: 1 }));
+  if (!segments) return <View className="h-1" />;
+  return (
+    <View className="mt-1 h-4 flex-row items-center gap-[3px]">
+      {segments.map(({ color, weight }, index) => (
+        <View
+          key={index}
+          className="h-1.5 rounded-full"
+          style={{ backgroundColor: color, flexGrow: weight }}
+        />
+      ))}
+      {scale && (
+        <View
+          className="absolute -ml-2 h-4 w-4 items-center justify-center rounded-full border-[1.5px] border-white bg-result-end"
+          style={{ left: `${scale.markerPosition * 100}%` }}
+        >
+          <View className="h-2 w-2 rounded-full bg-white" />
+        </View>
+      )}
+    </View>
+  );
+});
+
+/** The band scale with its marker, or the form's progress. It is drawn one frame after the value. */
+export function CardScale({ scale, progress }: CardScaleProps): ReactNode {
+  return <Track scale={useDeferredValue(scale)} progress={useDeferredValue(progress)} />;
+}
