@@ -34,7 +34,11 @@ function createScreenProject(platform) {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
     testMatch: ['<rootDir>/{src,dev}/**/*.test.tsx'],
-    setupFilesAfterEnv: ['<rootDir>/test/set-up-screens.ts'],
+    globalSetup: '<rootDir>/test/compile-native-css.js',
+    setupFilesAfterEnv: [
+      '<rootDir>/test/set-up-screens.ts',
+      '<rootDir>/test/set-up-native-styles.ts',
+    ],
   };
 }
 
