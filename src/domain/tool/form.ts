@@ -64,8 +64,11 @@ export function setEntries(
       form.entries[key] &&
       !(key in changedEntries),
   );
+  const clearedEntries = Object.keys(changedEntries)
+    .flatMap((key) => inputs[key]?.clearsKeys ?? [])
+    .map((key) => [key, '']);
   return {
-    entries: { ...form.entries, ...changedEntries },
+    entries: { ...form.entries, ...Object.fromEntries(clearedEntries), ...changedEntries },
     units: form.units,
     entryUnits: { ...form.entryUnits, ...Object.fromEntries(changedUnits) },
     referenceTimeMs: keepsReferenceTime ? form.referenceTimeMs : nowMs,

@@ -11,6 +11,10 @@ interface BaseInput {
   isOptional?: boolean;
   /** Shows the input only while each named input holds one of the listed entries. */
   visibleWhen?: Readonly<Record<string, readonly string[]>>;
+  /** The keys of the inputs that a change to this input empties, such as its alternative. */
+  clearsKeys?: readonly string[];
+  /** Whether only a ToolAction sets the input, so that the form draws no field for it. */
+  isSetByAction?: boolean;
 }
 
 /** Marks a value under `below` or over `above`, in the canonical unit, as borderline. */

@@ -57,7 +57,7 @@ export function InputForm({ customFields }: { customFields: ToolViews['fields'] 
   const { inputs } = useToolSession().definition;
   const visibleKeys = useSessionState(({ evaluation }) => Object.keys(evaluation.readings));
   const items = Object.entries(inputs)
-    .filter(([inputKey]) => visibleKeys.includes(inputKey))
+    .filter(([inputKey, input]) => visibleKeys.includes(inputKey) && !input.isSetByAction)
     .map(([inputKey, input]) => ({ inputKey, input }))
     .slice(0, useHasPainted() ? undefined : FIRST_FRAME_INPUT_COUNT);
 
