@@ -1,6 +1,7 @@
 import { parseSettings, type Settings } from '@/domain/settings';
 
-import type { SqlExecutor } from './database';
+import type { Database, SqlExecutor } from './database';
+import { clearStatsQueue } from './stats-queue';
 
 export async function readSettings(database: SqlExecutor): Promise<Settings> {
   const rows = await database.readRows<{ key: string; value: string }>(
@@ -9,13 +10,17 @@ export async function readSettings(database: SqlExecutor): Promise<Settings> {
   return parseSettings(Object.fromEntries(rows.map(({ key, value }) => [key, value])));
 }
 
+/** Turning statistics off empties their queue in the same transaction. */
 export function writeSetting<Key extends keyof Settings>(
-  database: SqlExecutor,
+  database: Database,
   key: Key,
   value: Settings[Key],
 ): Promise<void> {
-  return database.runStatement('INSERT OR REPLACE INTO settings (key, value) VALUES (?, ?)', [
-    key,
-    String(value),
-  ]);
+  return database.runTransaction(async (transaction) => {
+    await transaction.runStatement('INSERT OR REPLACE INTO settings (key, value) VALUES (?, ?)', [
+      key,
+      String(value),
+    ]);
+    if (key === 'analytics' && !value) await clearStatsQueue(transaction);
+  });
 }
