@@ -22,3 +22,7 @@ export function insertRecent(database: Database, toolId: string, usedAtMs: numbe
     );
   });
 }
+
+export function deleteRecents(database: SqlExecutor): Promise<void> {
+  return database.runStatement('DELETE FROM recents');
+}

@@ -68,3 +68,14 @@ export async function findStoredForm(
     units: textRecordSchema.parse(JSON.parse(row.units)),
   };
 }
+
+export async function countCalculations(database: SqlExecutor): Promise<number> {
+  const [row] = await database.readRows<{ rowCount: number }>(
+    'SELECT count(*) AS rowCount FROM saved_calculations',
+  );
+  return row?.rowCount ?? 0;
+}
+
+export function deleteAllCalculations(database: SqlExecutor): Promise<void> {
+  return database.runStatement('DELETE FROM saved_calculations');
+}

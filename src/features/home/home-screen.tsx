@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { CATALOGUE } from '@/features/catalogue/catalogue';
 import type { CatalogueEntry } from '@/features/catalogue/catalogue-entry';
 import { usePreferences } from '@/features/shell/app-storage';
+import { StorageBanner } from '@/features/shell/storage-banner';
 import { Logo } from '@/ui/logo';
 import { Screen, ScreenScrollView } from '@/ui/screen';
 import { SearchField } from '@/ui/search-field';
@@ -20,6 +21,7 @@ const Overview = memo(function Overview({ entries }: { entries: readonly Catalog
   const { t } = useTranslation('home');
   return (
     <ScreenScrollView>
+      <StorageBanner />
       <SectionLabel className="mt-1">{t('favourites')}</SectionLabel>
       <FavouritesGrid />
       <RecentsRow />

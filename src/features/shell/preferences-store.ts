@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { Settings } from '@/domain/settings';
 import type { Database } from '@/storage/database';
 import { deleteFavourite, insertFavourite } from '@/storage/favourites';
+import { deleteHistory } from '@/storage/history';
 import { insertRecent, MAX_RECENT_COUNT } from '@/storage/recents';
 import { writeSetting } from '@/storage/settings';
 import { showSnackbar } from '@/ui/snackbar';
@@ -18,6 +19,8 @@ export interface Preferences extends StoredPreferences {
   toggleFavourite(toolId: string): void;
   addRecent(toolId: string): void;
   changeSetting<Key extends keyof Settings>(key: Key, value: Settings[Key]): void;
+  /** Deletes the recents and the saved records. Rejects, and deletes nothing, when the write fails. */
+  clearHistory(): Promise<void>;
 }
 
 function reportWriteFailure(): void {
@@ -57,6 +60,11 @@ export function createPreferencesStore(
     changeSetting(key, value) {
       setState({ settings: { ...getState().settings, [key]: value } });
       writeSetting(database, key, value).catch(reportWriteFailure);
+    },
+
+    async clearHistory() {
+      await deleteHistory(database);
+      setState({ recentIds: [] });
     },
   }));
 }

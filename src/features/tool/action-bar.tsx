@@ -8,6 +8,7 @@ import { formatReport } from '@/domain/tool/report';
 import { type CalculationSnapshot, createSnapshot } from '@/domain/tool/saved-calculation';
 import { openNoteEditor } from '@/features/note/note-request';
 import { useAppStorage } from '@/features/shell/app-storage';
+import { StorageBanner } from '@/features/shell/storage-banner';
 import { useCopyText } from '@/features/shell/use-copy-text';
 import { useHaptics } from '@/features/shell/use-haptics';
 import { useServices } from '@/services/services-context';
@@ -22,7 +23,7 @@ import { useClearForm } from './use-clear-form';
 export function ActionBar({ tool }: { tool: Tool }): ReactNode {
   const { t } = useTranslation('tool');
   const { createUuid, getNowMs } = useServices();
-  const { database } = useAppStorage();
+  const { database, isAvailable } = useAppStorage();
   const session = useToolSession();
   const clearForm = useClearForm();
   const copyText = useCopyText();
@@ -57,22 +58,25 @@ export function ActionBar({ tool }: { tool: Tool }): ReactNode {
   }
 
   return (
-    <BottomBar>
-      <Button label={t('clear')} variant="outline" onPress={clearForm} />
-      <IconButton
-        icon={Copy}
-        label={t('copy')}
-        isOutlined
-        isDisabled={!hasPatientResult}
-        onPress={() => copyText(formatReport(takeSnapshot().report))}
-      />
-      <Button
-        label={t('save')}
-        icon={Bookmark}
-        isDisabled={!hasPatientResult}
-        onPress={startSaving}
-        className="flex-1"
-      />
-    </BottomBar>
+    <>
+      <StorageBanner className="px-margin py-2" />
+      <BottomBar>
+        <Button label={t('clear')} variant="outline" onPress={clearForm} />
+        <IconButton
+          icon={Copy}
+          label={t('copy')}
+          isOutlined
+          isDisabled={!hasPatientResult}
+          onPress={() => copyText(formatReport(takeSnapshot().report))}
+        />
+        <Button
+          label={t('save')}
+          icon={Bookmark}
+          isDisabled={!hasPatientResult || !isAvailable}
+          onPress={startSaving}
+          className="flex-1"
+        />
+      </BottomBar>
+    </>
   );
 }

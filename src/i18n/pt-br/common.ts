@@ -33,6 +33,10 @@ export const common = {
     discard: 'Descartar',
     keepEditing: 'Continuar editando',
   },
+  storageUnavailable: {
+    title: 'Não é possível salvar agora',
+    message: 'As calculadoras continuam funcionando.',
+  },
   notFound: {
     title: 'Página não encontrada',
     message: 'Este endereço não leva a nenhuma tela desta versão do Ábaco.',
