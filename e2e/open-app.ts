@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 
-/** Opens the app at path and waits for its first screen. */
+import { getButton } from './actions';
+
+/** Opens the app at path, accepts the disclaimer of a first launch, and waits for the screen. */
 export async function openApp(page: Page, path = '/'): Promise<void> {
   await page.goto(path);
-  await page.getByRole('heading').first().waitFor();
+  const firstHeading = page.getByRole('heading').first();
+  const acceptButton = getButton(page, 'Entendi, começar');
+  await firstHeading.waitFor();
+  if (!(await acceptButton.isVisible())) return;
+  await acceptButton.click();
+  await acceptButton.waitFor({ state: 'detached' });
+  await firstHeading.waitFor();
 }

@@ -1,4 +1,4 @@
-import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { ServicesContext } from '@/services/services-context';
 
@@ -13,14 +13,25 @@ export async function flushUpdates() {
   }
 }
 
-/** Starts the whole app at url and returns its services. */
-export async function renderApp(url = '/', existingServices?) {
+/** Starts the whole app at url and returns its services. A first launch stops at the disclaimer. */
+export async function launchApp(url = '/', existingServices?) {
   const services = existingServices ?? (await createFakeServices());
   renderRouter('src/app', {
     initialUrl: url,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
   await flushUpdates();
+  return services;
+}
+
+/** Launches the app like launchApp, and accepts the disclaimer of a first launch. */
+export async function renderApp(url = '/', existingServices?) {
+  const services = await launchApp(url, existingServices);
+  const acceptButton = screen.queryByText('Entendi, começar');
+  if (acceptButton) {
+    fireEvent.press(acceptButton);
+    await flushUpdates();
+  }
   return services;
 }
 

@@ -4,6 +4,8 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
 
+import { StatsProvider } from '@/features/stats/stats-provider';
+import { WelcomeScreen } from '@/features/welcome/welcome-screen';
 import { useServices } from '@/services/services-context';
 import { FONT_ASSETS } from '@/ui/fonts';
 import { SnackbarHost } from '@/ui/snackbar';
@@ -16,6 +18,7 @@ void preventAutoHideAsync();
 
 function ThemedApp(): ReactNode {
   const theme = usePreferences(({ settings }) => settings.theme);
+  const hasAcceptedDisclaimer = usePreferences(({ settings }) => settings.hasAcceptedDisclaimer);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
   useEffect(() => hide(), []);
@@ -23,7 +26,8 @@ function ThemedApp(): ReactNode {
   return (
     <ThemeScope scheme={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <AppNavigator />
+      {/* The disclaimer is not a route, so no link skips it, and a link's target opens after it. */}
+      {hasAcceptedDisclaimer ? <AppNavigator /> : <WelcomeScreen />}
       <SnackbarHost />
     </ThemeScope>
   );
@@ -41,7 +45,9 @@ export function RootLayout(): ReactNode {
   if (!storage || !(hasFonts || fontError)) return null;
   return (
     <AppStorageContext value={storage}>
-      <ThemedApp />
+      <StatsProvider>
+        <ThemedApp />
+      </StatsProvider>
     </AppStorageContext>
   );
 }
