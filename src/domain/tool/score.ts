@@ -2,7 +2,7 @@ import { sumValues } from '@/domain/numbers/arithmetic';
 import { formatSigned, formatTrimmed } from '@/domain/numbers/format-number';
 
 import { type Classification, classifyValue, findBand, type RangeBand } from './bands';
-import type { ChecklistInput, ChoiceInput, Inputs } from './inputs';
+import type { ChecklistInput, ChoiceInput, Inputs, Option } from './inputs';
 import type { Addend, SumStep } from './steps';
 import { TOOL_STRINGS } from './strings';
 
@@ -20,6 +20,18 @@ export interface ScoreTally extends PointRange {
 
 /** Above this many totals, the scale draws one segment for each band instead of each total. */
 const MAX_POINT_SEGMENTS = 15;
+
+/** Spread into an item that takes one of several levels. */
+export const GRADED_ITEM = { kind: 'choice', layout: 'collapsible' } as const;
+
+/** Creates a level of a graded item. Its stored value is its points, which no rewording changes. */
+export function createLevel(
+  points: number,
+  label: string,
+  texts?: Pick<Option, 'shortLabel' | 'hint'>,
+): Option {
+  return { value: String(points), points, label, ...texts };
+}
 
 /** Lists the inputs that carry points, by key. */
 export function listScoreItems(inputs: Inputs): [string, ScoreItem][] {
