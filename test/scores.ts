@@ -64,3 +64,8 @@ export function getResultAtTotal(definition, totalPoints: number, fixedEntries =
 export function getBandAtTotal(definition, totalPoints: number, fixedEntries = {}): string {
   return getResultAtTotal(definition, totalPoints, fixedEntries).classification.band.label;
 }
+
+export function listRatesAtTotal(definition, totalPoints: number, fixedEntries = {}): string[] {
+  const [{ rows }] = getResultAtTotal(definition, totalPoints, fixedEntries).details;
+  return rows.map(({ valueText }) => valueText);
+}

@@ -13,6 +13,8 @@ interface OptionRowProps {
   hint?: string;
   badge?: string;
   isSelected: boolean;
+  /** Lowers the row to the minimum touch target. */
+  isDense?: boolean;
   onSelect: (value: string) => void;
 }
 
@@ -23,10 +25,12 @@ export const OptionRow = memo(function OptionRow({
   hint,
   badge,
   isSelected,
+  isDense,
   onSelect,
 }: OptionRowProps) {
   const shapeClass = role === 'radio' ? 'rounded-full' : 'rounded-[7px]';
   const markClasses = isSelected ? 'border-primary bg-primary' : 'border-control-border';
+  const heightClasses = isDense ? 'min-h-11 py-0.5' : 'min-h-14 py-2';
   return (
     <Pressable
       role={role}
@@ -34,7 +38,7 @@ export const OptionRow = memo(function OptionRow({
       aria-label={label}
       accessibilityHint={[badge, hint].filter(Boolean).join('. ')}
       onPress={() => onSelect(value)}
-      className={`min-h-14 flex-row items-center gap-3 px-3.5 py-2 active:opacity-70 ${isSelected ? 'bg-primary-soft' : 'bg-surface'}`}
+      className={`flex-row items-center gap-3 px-3.5 active:opacity-70 ${heightClasses} ${isSelected ? 'bg-primary-soft' : 'bg-surface'}`}
     >
       <View className={`h-6 w-6 items-center justify-center border-2 ${shapeClass} ${markClasses}`}>
         {isSelected && <Icon glyph={Check} size={15} color="onPrimary" strokeWidth={3} />}

@@ -14,6 +14,8 @@ export type RiskBand = RangeBand & RiskRow;
 export interface RiskTable<Row extends RiskRow = RiskRow> {
   /** The event and its time horizon, such as "Óbito em 30 dias". */
   event: string;
+  /** Replaces event in the result card when event exceeds about 37 characters. */
+  shortEvent?: string;
   /** The population and the study. */
   cohort: string;
   /** Ascending by min. */
@@ -67,7 +69,7 @@ export function describeRisk(
     valueText: getRateText(table, totalPoints),
   }));
   return {
-    summary: `${mainTable.event}: ${getRateText(mainTable, totalPoints)}`,
+    summary: `${mainTable.shortEvent ?? mainTable.event}: ${getRateText(mainTable, totalPoints)}`,
     details: [{ title: RISK_STRINGS.title, rows }],
     steps: [step, ...tables.map((table) => buildLookupStep(table, totalPoints))],
   };

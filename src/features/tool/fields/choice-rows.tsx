@@ -14,6 +14,7 @@ import { Icon } from '@/ui/icon';
 import { OptionRow } from '@/ui/option-row';
 import { RowLabel } from '@/ui/row-label';
 import { Text } from '@/ui/text';
+import { useIsShortScreen } from '@/ui/use-is-short-screen';
 
 import { useSessionState, useToolSession } from '../session-context';
 
@@ -36,7 +37,13 @@ function useOptionBadges(inputKey: string): (option: Option) => string | undefin
     badges?.[value] ?? badge ?? (points === undefined ? undefined : formatTrimmed(points));
 }
 
-function RadioList({ inputKey, input, entry, onSelect }: ChoiceRowsProps): ReactNode {
+function RadioList({
+  inputKey,
+  input,
+  entry,
+  onSelect,
+  isDense,
+}: ChoiceRowsProps & { isDense?: boolean }): ReactNode {
   const getBadge = useOptionBadges(inputKey);
   return (
     <View role="radiogroup" aria-label={input.label}>
@@ -50,6 +57,7 @@ function RadioList({ inputKey, input, entry, onSelect }: ChoiceRowsProps): React
             hint={option.hint}
             badge={getBadge(option)}
             isSelected={option.value === entry}
+            isDense={isDense}
             onSelect={onSelect}
           />
         </Fragment>
@@ -94,6 +102,8 @@ export function CollapsibleChoice(props: ChoiceRowsProps): ReactNode {
   const { t } = useTranslation('tool');
   const session = useToolSession();
   const isExpanded = useSessionState(({ expandedKey }) => expandedKey === inputKey);
+  // Dense rows let seven options fit between the result card and the action bar.
+  const isDense = useIsShortScreen();
   const answer = input.options.find(({ value }) => value === entry);
   const collapsedState = answer ? 'answered' : 'unanswered';
 
@@ -105,7 +115,7 @@ export function CollapsibleChoice(props: ChoiceRowsProps): ReactNode {
         role="button"
         aria-expanded={isExpanded}
         onPress={() => session.expandInput(isExpanded ? undefined : inputKey)}
-        className="min-h-14 flex-row items-center gap-3 px-3.5 py-2 active:opacity-70"
+        className={`flex-row items-center gap-3 px-3.5 active:opacity-70 ${isDense ? 'min-h-12 py-1' : 'min-h-14 py-2'}`}
       >
         {isExpanded && <RowLabel label={input.label} caption={input.hint} />}
         {!isExpanded && answer && (
@@ -130,7 +140,7 @@ export function CollapsibleChoice(props: ChoiceRowsProps): ReactNode {
       {isExpanded && (
         <FadeIn>
           <Divider />
-          <RadioList {...props} />
+          <RadioList {...props} isDense={isDense} />
         </FadeIn>
       )}
     </View>

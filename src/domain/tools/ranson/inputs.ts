@@ -1,0 +1,113 @@
+import type { Inputs } from '@/domain/tool/inputs';
+
+export const VARIANT_LABELS = { nonBiliary: 'Não biliar', biliary: 'Biliar' };
+
+const ADMISSION_GROUP = {
+  kind: 'checklist',
+  label: 'Na admissão',
+  shortLabel: 'Critérios da admissão',
+} as const;
+const FOLLOW_UP_GROUP = {
+  kind: 'checklist',
+  label: 'Em 48 horas',
+  hint: 'Antes disso, deixe em branco: o escore fica parcial',
+  isOptional: true,
+} as const;
+
+const AST = { value: 'ast', label: 'AST (TGO) > 250 U/L', points: 1 };
+const HEMATOCRIT_FALL = {
+  value: 'hematocritFall',
+  label: 'Queda do hematócrito >\u00A010',
+  hint: 'Em pontos percentuais',
+  points: 1,
+};
+const CALCIUM = { value: 'calcium', label: 'Cálcio < 8 mg/dL', hint: '2 mmol/L', points: 1 };
+const FLUID_BALANCE_HINT = 'Balanço hídrico acumulado';
+
+export const RANSON_INPUTS = {
+  variant: {
+    kind: 'choice',
+    layout: 'switch',
+    label: 'Causa',
+    defaultValue: 'nonBiliary',
+    options: [
+      { value: 'nonBiliary', label: VARIANT_LABELS.nonBiliary },
+      { value: 'biliary', label: VARIANT_LABELS.biliary },
+    ],
+  },
+  nonBiliaryAdmission: {
+    ...ADMISSION_GROUP,
+    visibleWhen: { variant: ['nonBiliary'] },
+    options: [
+      { value: 'age', label: 'Idade > 55 anos', points: 1 },
+      { value: 'leukocyte', label: 'Leucócitos >\u00A016.000/mm³', points: 1 },
+      { value: 'glucose', label: 'Glicemia > 200 mg/dL', hint: '11,1 mmol/L', points: 1 },
+      { value: 'ldh', label: 'LDH (DHL) > 350 U/L', points: 1 },
+      AST,
+    ],
+  },
+  nonBiliaryFollowUp: {
+    ...FOLLOW_UP_GROUP,
+    visibleWhen: { variant: ['nonBiliary'] },
+    options: [
+      HEMATOCRIT_FALL,
+      {
+        value: 'ureaRise',
+        label: 'Aumento da ureia >\u00A010,7\u00A0mg/dL',
+        hint: '1,8\u00A0mmol/L, ou 5\u00A0mg/dL de BUN',
+        points: 1,
+      },
+      CALCIUM,
+      { value: 'pao2', label: 'PaO₂ < 60 mmHg', points: 1 },
+      {
+        value: 'baseDeficit',
+        label: 'Déficit de bases >\u00A04\u00A0mEq/L',
+        hint: 'Excesso de bases abaixo de −4',
+        points: 1,
+      },
+      {
+        value: 'fluidSequestration',
+        label: 'Sequestro de líquidos >\u00A06\u00A0L',
+        hint: FLUID_BALANCE_HINT,
+        points: 1,
+      },
+    ],
+  },
+  biliaryAdmission: {
+    ...ADMISSION_GROUP,
+    visibleWhen: { variant: ['biliary'] },
+    options: [
+      { value: 'age', label: 'Idade > 70 anos', points: 1 },
+      { value: 'leukocyte', label: 'Leucócitos >\u00A018.000/mm³', points: 1 },
+      { value: 'glucose', label: 'Glicemia > 220 mg/dL', hint: '12,2 mmol/L', points: 1 },
+      { value: 'ldh', label: 'LDH (DHL) > 400 U/L', points: 1 },
+      AST,
+    ],
+  },
+  biliaryFollowUp: {
+    ...FOLLOW_UP_GROUP,
+    visibleWhen: { variant: ['biliary'] },
+    options: [
+      HEMATOCRIT_FALL,
+      {
+        value: 'ureaRise',
+        label: 'Aumento da ureia >\u00A04,3\u00A0mg/dL',
+        hint: '0,7\u00A0mmol/L, ou 2\u00A0mg/dL de BUN',
+        points: 1,
+      },
+      CALCIUM,
+      {
+        value: 'baseDeficit',
+        label: 'Déficit de bases >\u00A05\u00A0mEq/L',
+        hint: 'Excesso de bases abaixo de −5',
+        points: 1,
+      },
+      {
+        value: 'fluidSequestration',
+        label: 'Sequestro de líquidos >\u00A04\u00A0L',
+        hint: FLUID_BALANCE_HINT,
+        points: 1,
+      },
+    ],
+  },
+} as const satisfies Inputs;
