@@ -1,4 +1,4 @@
-import { formatStepResult, typesetFormula } from './typeset-formula';
+import { formatStepResult, splitIntoRuns, typesetFormula } from './typeset-formula';
 
 const terms = {
   a: { symbol: 'A', value: 2 },
@@ -22,11 +22,26 @@ test.each([
   ['(a + c) / (a * c)', '[2+1,5|2×1,5]'],
   ['a * b', '2×(−3)'],
   ['b ** 2', '(−3)exponent{2}'],
-  ['(a / c) ** (1 / b)', '([2|1,5])exponent{1/(−3)}'],
-  ['min(a, 1) ** -1.200', 'mín(2;\u00A01)exponent{−1,200}'],
+  ['(a / c) ** (1 / b)', 'group{[2|1,5]}exponent{1/(−3)}'],
+  ['min(a, 1) ** -1.200', 'mín(2;1)exponent{−1,200}'],
   ['sqrt(a * c)', 'radical{2×1,5}'],
 ])('typesets %s', (formula, expected) => {
   expect(flattenBoxes(typesetFormula({ formula, terms }, 'values'))).toBe(expected);
+});
+
+test.each([
+  ['a * (a / c - 1)', '2×group{[2|1,5]−1}'],
+  ['max(a / c, 1)', 'máxgroup{[2|1,5];1}'],
+  ['ln(sqrt(a / c))', 'lngroup{radical{[2|1,5]}}'],
+  ['ln(abs(b / c))', 'lngroup{group{[−3|1,5]}}'],
+])('stretches the delimiters around the fraction in %s', (formula, expected) => {
+  expect(flattenBoxes(typesetFormula({ formula, terms }, 'values'))).toBe(expected);
+});
+
+test('allows a line break only before an operator or after a separator', () => {
+  const boxes = typesetFormula({ formula: 'a * min(b, c) ** 2 + 1', terms }, 'symbols');
+
+  expect(splitIntoRuns(boxes).map(flattenBoxes)).toEqual(['A', '×mín(B;', 'C)exponent{2}', '+1']);
 });
 
 test('typesets symbols in place of values', () => {

@@ -4,10 +4,22 @@ import { removeFloatError, roundTo } from '@/domain/numbers/rounding';
 import { type FormulaNode, type FunctionName, type Operator, parseFormula } from './formula';
 import type { FormulaStep, FormulaTerm, StepResult } from './steps';
 
-/** One horizontal element of a typeset formula. */
+export const DELIMITER_SIGNS = {
+  parentheses: { opening: '(', closing: ')' },
+  bars: { opening: '|', closing: '|' },
+} as const;
+
+type Delimiter = keyof typeof DELIMITER_SIGNS;
+
+/**
+ * One horizontal element of a typeset formula. A separator stands between a function's arguments.
+ * A group holds a fraction between delimiters that stretch to its height.
+ */
 export type FormulaBox =
   | { type: 'text'; text: string; isInput?: boolean }
   | { type: 'operator'; text: string }
+  | { type: 'separator'; text: string }
+  | { type: 'group'; delimiter: Delimiter; content: FormulaBox[] }
   | { type: 'fraction'; numerator: FormulaBox[]; denominator: FormulaBox[] }
   | { type: 'exponent'; content: FormulaBox[] }
   | { type: 'radical'; index?: string; content: FormulaBox[] };
@@ -45,8 +57,15 @@ export function formatStepResult({ value, decimals, unit }: StepResult): {
   return { sign: isExact ? '=' : '≈', text: appendUnit(numberText, unit) };
 }
 
-function enclose(boxes: FormulaBox[], opening = '(', closing = ')'): FormulaBox[] {
-  return [{ type: 'text', text: opening }, ...boxes, { type: 'text', text: closing }];
+function isTall(box: FormulaBox): boolean {
+  if (box.type === 'radical') return box.content.some(isTall);
+  return box.type === 'fraction' || box.type === 'group';
+}
+
+function enclose(content: FormulaBox[], delimiter: Delimiter = 'parentheses'): FormulaBox[] {
+  if (content.some(isTall)) return [{ type: 'group', delimiter, content }];
+  const { opening, closing } = DELIMITER_SIGNS[delimiter];
+  return [{ type: 'text', text: opening }, ...content, { type: 'text', text: closing }];
 }
 
 function startsWithMinus([firstBox]: FormulaBox[]): boolean {
@@ -81,13 +100,13 @@ function typesetOperation({ operator, left, right }: OperationNode, scope: Scope
 
 function typesetCall(name: FunctionName, operands: FormulaNode[], scope: Scope): FormulaBox[] {
   const content = operands.flatMap((operand, index): FormulaBox[] => [
-    ...(index > 0 ? [{ type: 'text', text: ';\u00A0' } as const] : []),
+    ...(index > 0 ? [{ type: 'separator', text: ';' } as const] : []),
     ...typesetNode(operand, scope),
   ]);
   if (name === 'sqrt') return [{ type: 'radical', content }];
   if (name === 'cbrt') return [{ type: 'radical', index: '3', content }];
-  if (name === 'abs') return enclose(content, '|', '|');
-  return enclose(content, `${FUNCTION_SIGNS[name] ?? name}(`);
+  if (name === 'abs') return enclose(content, 'bars');
+  return [{ type: 'text', text: FUNCTION_SIGNS[name] ?? name }, ...enclose(content)];
 }
 
 function typesetTerm(name: string, { terms, mode }: Scope): FormulaBox {
@@ -123,12 +142,13 @@ export function typesetFormula(
   return typesetNode(parseFormula(formula), { terms, mode, isExponent: false });
 }
 
-/** Groups boxes into runs that each start at an operator. A line may break only between runs. */
-export function splitAtOperators(boxes: readonly FormulaBox[]): FormulaBox[][] {
+/** Groups boxes into unbreakable runs. A line may break before an operator or after a separator. */
+export function splitIntoRuns(boxes: readonly FormulaBox[]): FormulaBox[][] {
   const runs: FormulaBox[][] = [];
   for (const box of boxes) {
     const currentRun = runs.at(-1);
-    if (currentRun && box.type !== 'operator') currentRun.push(box);
+    const allowsBreak = box.type === 'operator' || currentRun?.at(-1)?.type === 'separator';
+    if (currentRun && !allowsBreak) currentRun.push(box);
     else runs.push([box]);
   }
   return runs;

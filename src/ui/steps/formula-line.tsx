@@ -1,13 +1,19 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Path, Svg } from 'react-native-svg';
+import { View } from 'react-native';
 
 import type { StepResult } from '@/domain/tool/steps';
-import { formatStepResult, type FormulaBox, splitAtOperators } from '@/domain/tool/typeset-formula';
+import {
+  DELIMITER_SIGNS,
+  formatStepResult,
+  type FormulaBox,
+  splitIntoRuns,
+} from '@/domain/tool/typeset-formula';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
+
+import { StretchedSign } from './stretched-sign';
 
 /** IBM Plex Mono has no Greek letters. */
 const GREEK_LETTER = /[\u0370-\u03FF]/;
@@ -22,7 +28,12 @@ function describeBoxes(boxes: readonly FormulaBox[], t: TFunction<'tool'>): stri
     switch (box.type) {
       case 'text':
       case 'operator':
+      case 'separator':
         return box.text;
+      case 'group': {
+        const { opening, closing } = DELIMITER_SIGNS[box.delimiter];
+        return `${opening} ${describeBoxes(box.content, t)} ${closing}`;
+      }
       case 'fraction':
         return `(${describeBoxes(box.numerator, t)}) ${t('steps.dividedBy')} (${describeBoxes(box.denominator, t)})`;
       case 'exponent':
@@ -47,7 +58,7 @@ function BoxRun({
   );
 }
 
-/** Lays out boxes in a row that wraps before an operator. */
+/** Lays out boxes in a row that wraps between runs. */
 function BoxRow({
   boxes,
   className = '',
@@ -60,7 +71,7 @@ function BoxRow({
 }): ReactNode {
   return (
     <View className={`flex-row flex-wrap items-center gap-x-1.5 gap-y-1 ${className}`}>
-      {splitAtOperators(boxes).map((run, index) => (
+      {splitIntoRuns(boxes).map((run, index) => (
         <BoxRun key={index} boxes={run} {...appearance} />
       ))}
       {children}
@@ -69,11 +80,17 @@ function BoxRow({
 }
 
 function Box({ box, ...appearance }: Appearance & { box: FormulaBox }): ReactNode {
-  const colors = useColors();
+  const lineColor = useColors()[appearance.color];
   switch (box.type) {
     case 'operator':
       return (
-        <Text font="mono" className="mr-1.5" {...appearance}>
+        <Text font="mono" className={appearance.size === 'body' ? 'mr-1.5' : ''} {...appearance}>
+          {box.text}
+        </Text>
+      );
+    case 'separator':
+      return (
+        <Text font="mono" {...appearance}>
           {box.text}
         </Text>
       );
@@ -94,14 +111,25 @@ function Box({ box, ...appearance }: Appearance & { box: FormulaBox }): ReactNod
     case 'fraction':
       return (
         <View className="shrink gap-0.5 px-0.5">
-          <BoxRow boxes={box.numerator} className="justify-center" {...appearance} />
-          <View className="h-px bg-control-border" />
-          <BoxRow boxes={box.denominator} className="justify-center" {...appearance} />
+          <BoxRow boxes={box.numerator} className="justify-center px-0.5" {...appearance} />
+          <View className="h-px" style={{ backgroundColor: lineColor }} />
+          <BoxRow boxes={box.denominator} className="justify-center px-0.5" {...appearance} />
+        </View>
+      );
+    case 'group':
+      return (
+        <View className="shrink flex-row">
+          <StretchedSign sign={DELIMITER_SIGNS[box.delimiter].opening} color={lineColor} />
+          <BoxRow boxes={box.content} className="shrink" {...appearance} />
+          <StretchedSign sign={DELIMITER_SIGNS[box.delimiter].closing} color={lineColor} />
         </View>
       );
     case 'exponent':
+      // A run is as tall as the exponent's base, so its top is the top of the base.
       return (
-        <BoxRow boxes={box.content} className="-top-[7px]" color={appearance.color} size="label" />
+        <View className="-top-1 self-start">
+          <BoxRun boxes={box.content} color={appearance.color} size="label" />
+        </View>
       );
     case 'radical':
       return (
@@ -111,22 +139,10 @@ function Box({ box, ...appearance }: Appearance & { box: FormulaBox }): ReactNod
               {box.index}
             </Text>
           ) : null}
-          <View className="w-3">
-            <Svg
-              width="100%"
-              height="100%"
-              viewBox="0 0 12 24"
-              preserveAspectRatio="none"
-              style={StyleSheet.absoluteFill}
-            >
-              <Path d="M0 15l3-2l3.5 10L12 0" fill="none" stroke={colors.controlBorder} />
-            </Svg>
+          <StretchedSign sign="√" color={lineColor} />
+          <View className="shrink border-t px-0.5 pt-0.5" style={{ borderColor: lineColor }}>
+            <BoxRow boxes={box.content} {...appearance} />
           </View>
-          <BoxRow
-            boxes={box.content}
-            className="shrink border-t border-control-border px-0.5 pt-0.5"
-            {...appearance}
-          />
         </View>
       );
   }
