@@ -1,0 +1,26 @@
+import { getOutcome, getResult } from '@test/evaluate';
+
+import { bsaDefinition } from './definition';
+
+test.each([
+  ['80', '180', '2,00'],
+  ['70', '170', '1,82'],
+  ['3,2', '50', '0,21'],
+])('%s kg and %s cm give %s m², with no warning', (weightKg, heightCm, valueText) => {
+  expect(getResult(bsaDefinition, { weightKg, heightCm })).toMatchObject({
+    valueText,
+    notices: [],
+  });
+});
+
+test('warns when weight and height are implausible together', () => {
+  expect(getResult(bsaDefinition, { weightKg: '7', heightCm: '170' }).notices).toMatchObject([
+    { severity: 'warning' },
+  ]);
+});
+
+test('names grams as the cause of a weight of 3200', () => {
+  expect(getOutcome(bsaDefinition, { weightKg: '3200' }).errors.weightKg).toContain(
+    'Não use gramas',
+  );
+});

@@ -1,0 +1,26 @@
+import type { Tool } from '@/domain/tool/definition';
+
+import { cockcroftGaultDefinition } from './definition';
+
+export const cockcroftGaultTool: Tool = {
+  id: 'cockcroft-gault',
+  title: 'Cockcroft-Gault',
+  subtitle: 'Clearance de creatinina para doses',
+  shortTitle: 'Cockcroft',
+  shortSubtitle: 'Clearance',
+  categories: ['renal', 'lab'],
+  synonyms: [
+    'TFG',
+    'clearance',
+    'ClCr',
+    'CrCl',
+    'depuração de creatinina',
+    'taxa de filtração glomerular',
+    'função renal',
+    'ajuste de dose',
+    'peso ideal',
+    'peso ajustado',
+    'rim',
+  ],
+  getDefinition: () => cockcroftGaultDefinition,
+};

@@ -1,0 +1,26 @@
+import type { Tool } from '@/domain/tool/definition';
+
+import { mdrdDefinition } from './definition';
+
+export const mdrdTool: Tool = {
+  id: 'mdrd',
+  title: 'MDRD',
+  subtitle: 'Filtração glomerular, equação de 2006',
+  shortTitle: 'MDRD',
+  shortSubtitle: 'Função renal',
+  categories: ['renal', 'lab'],
+  synonyms: [
+    'TFG',
+    'TFGe',
+    'eGFR',
+    'RFG',
+    'taxa de filtração glomerular',
+    'clearance',
+    'creatinina',
+    'função renal',
+    'doença renal crônica',
+    'DRC',
+    'rim',
+  ],
+  getDefinition: () => mdrdDefinition,
+};

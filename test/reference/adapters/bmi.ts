@@ -1,0 +1,5 @@
+import { calculateBmi } from '@/domain/anthropometry/body-size';
+
+export function calculateCase(inputs) {
+  return { bmiKgM2: calculateBmi(inputs) };
+}

@@ -1,0 +1,5 @@
+import { calculateBsa } from '@/domain/anthropometry/body-size';
+
+export function calculateCase(inputs) {
+  return { bsaM2: calculateBsa(inputs) };
+}
