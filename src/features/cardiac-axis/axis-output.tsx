@@ -1,0 +1,25 @@
+import Compass from 'lucide-react-native/icons/compass';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { cardiacAxisDefinition } from '@/domain/tools/cardiac-axis/definition';
+import { useEvaluation } from '@/features/tool/session-context';
+import { Card } from '@/ui/card';
+import { CardHeading } from '@/ui/card-heading';
+import { Text } from '@/ui/text';
+
+import { HexaxialDiagram } from './hexaxial-diagram';
+
+export function AxisOutput(): ReactNode {
+  const { t } = useTranslation('formulas');
+  const { outcome } = useEvaluation(cardiacAxisDefinition);
+  return (
+    <Card className="gap-2.5 p-4">
+      <CardHeading icon={Compass} title={t('axis.title')} />
+      <HexaxialDiagram range={outcome.status === 'complete' ? outcome.result.output : undefined} />
+      <Text size="caption" color="muted">
+        {t('axis.caption')}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,5 @@
+import { calculateQtc, calculateRrSeconds } from '@/domain/tools/qtc/calculation';
+
+export function calculateCase({ method, qtMs, heartRateBpm }) {
+  return { qtcMs: calculateQtc(method, qtMs, calculateRrSeconds(heartRateBpm)) };
+}
