@@ -37,6 +37,13 @@ function getBorderClasses(isActive: boolean, hasError: boolean): string {
     : 'border border-border bg-surface-alt p-px';
 }
 
+/** A long number shrinks, so that its unit never hides a digit. */
+function getFontClasses(text: string, hasUnit: boolean): string {
+  if (text === '') return 'font-mono text-[15px]';
+  if (!hasUnit || text.length <= 6) return 'font-mono-strong text-[19px]';
+  return text.length === 7 ? 'font-mono-strong text-[16px]' : 'font-mono-strong text-[12px]';
+}
+
 /** A real text input that NumericKeypad edits at the caret, in place of the system keyboard. */
 export function KeypadTextInput({
   ref,
@@ -85,6 +92,8 @@ export function KeypadTextInput({
         placeholder={placeholder}
         selection={requestedSelection}
         showSoftInputOnFocus={false}
+        // The text is already large, and scaling it further would hide digits.
+        maxFontSizeMultiplier={1}
         selectTextOnFocus
         autoCorrect={false}
         autoComplete="off"
@@ -103,7 +112,7 @@ export function KeypadTextInput({
           selectionRef.current = nativeEvent.selection;
           setRequestedSelection(undefined);
         }}
-        className={`min-w-0 flex-1 self-stretch py-0 pl-2 ${children ? 'pr-0' : 'pr-3'} ${text === '' ? 'font-mono text-[15px]' : 'font-mono-strong text-[19px]'}`}
+        className={`min-w-0 flex-1 self-stretch py-0 pl-2 ${children ? 'pr-0' : 'pr-3'} ${getFontClasses(text, Boolean(children))}`}
         style={TEXT_STYLE}
       />
       {children}
