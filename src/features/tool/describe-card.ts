@@ -9,11 +9,14 @@ import type { ResultCardProps } from '@/ui/result-card/result-card';
 
 /** The most characters of input names that fit the card's summary line on a narrow phone. */
 const MAX_NAMES_LENGTH = 36;
+const ELLIPSIS_LENGTH = 3;
 
 function listNames(inputs: Inputs, keys: readonly string[]): string {
   const names = keys.map((key) => inputs[key]?.shortLabel ?? inputs[key]?.label);
-  while (names.length > 1 && names.join(', ').length > MAX_NAMES_LENGTH) names.pop();
-  return `${names.join(', ')}${names.length < keys.length ? '…' : ''}`;
+  const fullText = names.join(', ');
+  if (fullText.length <= MAX_NAMES_LENGTH) return fullText;
+  const cutIndex = fullText.lastIndexOf(', ', MAX_NAMES_LENGTH - ELLIPSIS_LENGTH);
+  return cutIndex > 0 ? `${fullText.slice(0, cutIndex)}…` : (names[0] ?? '');
 }
 
 function describeResult({ classification, ...result }: ToolResult): ResultCardProps {

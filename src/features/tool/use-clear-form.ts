@@ -28,5 +28,7 @@ export function useClearForm(): () => void {
       offerUndo(session, t('cleared'), t('common:undo'));
     }
     session.replaceForm(createEmptyForm(session.definition.inputs, unitSystem, getNowMs()), 'user');
+    const [firstKey] = Object.keys(session.definition.inputs);
+    if (firstKey) session.scrollToInput(firstKey);
   };
 }
