@@ -16,6 +16,12 @@ test.each([
   ['GLUCOSE_UNITS', 5.55, 100],
   ['CALCIUM_UNITS', 2.5, 10],
   ['ALBUMIN_UNITS', 40, 4],
+  ['CELL_COUNT_UNITS', 12.5, 12500],
+  ['LACTATE_UNITS', 45.05, 5],
+  ['D_DIMER_UNITS', 2000, 2],
+  ['FIBRINOGEN_UNITS', 1.5, 150],
+  ['GAS_PRESSURE_UNITS', 10, 75.0062],
+  ['INSPIRED_OXYGEN_UNITS', 0.55, 55],
 ])('%s converts %d to %d', (name, value, expected) => {
   expect(units.convertToCanonical(value, units[name][1])).toBe(expected);
 });

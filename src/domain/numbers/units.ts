@@ -82,3 +82,34 @@ export const ALBUMIN_UNITS: UnitOptions = [
   { label: 'g/dL', decimals: 1 },
   { label: 'g/L', decimals: 0, conversion: { operator: '/', factor: 10 }, isSi: true },
 ];
+
+export const CELL_COUNT_UNITS: UnitOptions = [
+  { label: '/mm³', decimals: 0 },
+  { label: 'mil/mm³', decimals: 2, conversion: { operator: '*', factor: 1000 } },
+  { label: '×10⁹/L', decimals: 2, conversion: { operator: '*', factor: 1000 }, isSi: true },
+];
+
+export const LACTATE_UNITS: UnitOptions = [
+  { label: 'mmol/L', decimals: 2 },
+  { label: 'mg/dL', decimals: 1, conversion: { operator: '/', factor: 9.01 } },
+];
+
+export const D_DIMER_UNITS: UnitOptions = [
+  { label: 'mg/L', decimals: 2 },
+  { label: 'ng/mL', decimals: 0, conversion: { operator: '/', factor: 1000 } },
+];
+
+export const FIBRINOGEN_UNITS: UnitOptions = [
+  { label: 'mg/dL', decimals: 0 },
+  { label: 'g/L', decimals: 2, conversion: { operator: '*', factor: 100 }, isSi: true },
+];
+
+export const GAS_PRESSURE_UNITS: UnitOptions = [
+  { label: 'mmHg', decimals: 0 },
+  { label: 'kPa', decimals: 1, conversion: { operator: '*', factor: 7.50062 }, isSi: true },
+];
+
+export const INSPIRED_OXYGEN_UNITS: UnitOptions = [
+  { label: '%', decimals: 0 },
+  { label: 'fração', decimals: 2, conversion: { operator: '*', factor: 100 } },
+];
