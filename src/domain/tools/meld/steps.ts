@@ -1,0 +1,131 @@
+import type { FormulaStep, Step } from '@/domain/tool/steps';
+
+import {
+  calculateMeld,
+  calculateTerms,
+  calculateUnroundedMeld,
+  CREATININE_CAPS_MG_DL,
+  MAX_MELD_POINTS,
+  MAX_POINTS_WITHOUT_SODIUM,
+  type MeldPatient,
+  type MeldVariant,
+} from './calculation';
+import { VARIANT_LABELS } from './strings';
+
+const EQUATIONS: Record<MeldVariant, Pick<FormulaStep, 'formula' | 'explanation'>> = {
+  original: {
+    formula: '9.57 * ln(creatinine) + 3.78 * ln(bilirubin) + 11.2 * ln(inr) + 6.43',
+  },
+  'meld-na': {
+    formula: 'originalPoints + 1.32 * sodiumDeficit - 0.033 * originalPoints * sodiumDeficit',
+    explanation: 'Parte do MELD original arredondado. O sódio só conta quando ele passa de 11.',
+  },
+  'meld-3': {
+    formula:
+      'sexPoints + 4.56 * ln(bilirubin) + 0.82 * sodiumDeficit - 0.24 * sodiumDeficit * ln(bilirubin) + 9.09 * ln(inr) + 11.14 * ln(creatinine) + 1.85 * albuminDeficit - 1.83 * albuminDeficit * ln(creatinine) + 6',
+    explanation: 'S vale 0 em homens adultos e 1,33 em mulheres ou dos 12 aos 17 anos.',
+  },
+};
+
+function buildLimitSteps(variant: MeldVariant, patient: MeldPatient): Step[] {
+  const terms = calculateTerms(variant, patient);
+  const capMgDl = CREATININE_CAPS_MG_DL[variant];
+  const creatinineText = {
+    title: `Creatinina entre 1 e ${capMgDl}`,
+    explanation: 'Em diálise, usa-se o limite superior.',
+  };
+  const steps: Step[] = [
+    {
+      kind: 'formula',
+      title: 'Bilirrubina de no mínimo 1',
+      explanation: 'O piso de 1 evita logaritmos negativos.',
+      formula: 'max(bilirubin, 1)',
+      terms: { bilirubin: { symbol: 'BT', value: patient.bilirubinMgDl, isInput: true } },
+      result: { value: terms.bilirubinMgDl, decimals: 3, unit: 'mg/dL' },
+    },
+    {
+      kind: 'formula',
+      title: 'INR de no mínimo 1',
+      formula: 'max(inr, 1)',
+      terms: { inr: { symbol: 'INR', value: patient.inr, isInput: true } },
+      result: { value: terms.inr, decimals: 3 },
+    },
+    patient.isOnDialysis
+      ? {
+          kind: 'text',
+          ...creatinineText,
+          note: `Paciente em diálise: Cr = ${capMgDl}\u00A0mg/dL.`,
+        }
+      : {
+          kind: 'formula',
+          ...creatinineText,
+          formula: `min(max(creatinine, 1), ${capMgDl})`,
+          terms: { creatinine: { symbol: 'Cr', value: patient.creatinineMgDl, isInput: true } },
+          result: { value: terms.creatinineMgDl, decimals: 3, unit: 'mg/dL' },
+        },
+  ];
+  if (patient.sodiumMeqL !== undefined) {
+    steps.push({
+      kind: 'formula',
+      title: 'Déficit de sódio (N)',
+      explanation: 'O sódio é limitado à faixa de 125 a 137\u00A0mEq/L.',
+      formula: '137 - min(max(sodium, 125), 137)',
+      terms: { sodium: { symbol: 'Na', value: patient.sodiumMeqL, isInput: true } },
+      result: { value: terms.sodiumDeficitMeqL, decimals: 3 },
+    });
+  }
+  if (patient.albuminGDl !== undefined) {
+    steps.push({
+      kind: 'formula',
+      title: 'Déficit de albumina (A)',
+      explanation: 'A albumina é limitada à faixa de 1,5 a 3,5\u00A0g/dL.',
+      formula: '3.5 - min(max(albumin, 1.5), 3.5)',
+      terms: { albumin: { symbol: 'Alb', value: patient.albuminGDl, isInput: true } },
+      result: { value: terms.albuminDeficitGDl, decimals: 3 },
+    });
+  }
+  return steps;
+}
+
+function buildEquationStep(variant: MeldVariant, patient: MeldPatient): Step {
+  const title = VARIANT_LABELS[variant];
+  const { formula, explanation } = EQUATIONS[variant];
+  const originalPoints = calculateMeld('original', patient);
+  if (variant === 'meld-na' && originalPoints <= MAX_POINTS_WITHOUT_SODIUM) {
+    const note = `Com MELD original de ${originalPoints}, o escore não muda.`;
+    return { kind: 'text', title, explanation, note };
+  }
+  const terms = calculateTerms(variant, patient);
+  return {
+    kind: 'formula',
+    title,
+    explanation,
+    formula,
+    terms: {
+      bilirubin: { symbol: 'BT', value: terms.bilirubinMgDl, isInput: true },
+      inr: { symbol: 'INR', value: terms.inr, isInput: true },
+      creatinine: { symbol: 'Cr', value: terms.creatinineMgDl, isInput: true },
+      sodiumDeficit: { symbol: 'N', value: terms.sodiumDeficitMeqL },
+      albuminDeficit: { symbol: 'A', value: terms.albuminDeficitGDl },
+      sexPoints: { symbol: 'S', value: terms.sexPoints },
+      originalPoints: { symbol: 'MELD', value: originalPoints },
+    },
+    result: { value: calculateUnroundedMeld(variant, patient), decimals: 3 },
+  };
+}
+
+export function buildMeldSteps(variant: MeldVariant, patient: MeldPatient): Step[] {
+  const unroundedPoints = calculateUnroundedMeld(variant, patient);
+  return [
+    ...buildLimitSteps(variant, patient),
+    ...(variant === 'meld-na' ? [buildEquationStep('original', patient)] : []),
+    buildEquationStep(variant, patient),
+    {
+      kind: 'formula',
+      title: `Teto de ${MAX_MELD_POINTS} e arredondamento`,
+      formula: `min(points, ${MAX_MELD_POINTS})`,
+      terms: { points: { symbol: 'escore', value: unroundedPoints } },
+      result: { value: Math.min(unroundedPoints, MAX_MELD_POINTS), decimals: 0 },
+    },
+  ];
+}
