@@ -1,1 +1,5 @@
-export const snap = {} as const;
+export const snap = {
+  goToItem: 'Ir ao item {{itemNumber}}',
+  limitSource:
+    'O limite marca os 5% de maior pontuação entre crianças dos EUA. Não é uma norma brasileira.',
+} as const;

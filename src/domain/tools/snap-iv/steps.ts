@@ -1,0 +1,109 @@
+import { formatNumber } from '@/domain/numbers/format-number';
+import type { FormulaStep, Step, TableStep, TextStep } from '@/domain/tool/steps';
+
+import {
+  getLimitMean,
+  ITEM_RANGES,
+  listRatings,
+  type Rater,
+  RATERS,
+  SCALES,
+  type SnapScore,
+  type Subscale,
+  SUBSCALES,
+} from './calculation';
+import { getItemKey } from './items';
+import { RATER_LABELS, SHORT_SCALE_LABELS } from './strings';
+
+const COLUMN_LABELS = {
+  inattention: 'Des.',
+  hyperactivity: 'Hip.',
+  combined: 'Comb.',
+  opposition: 'Opos.',
+};
+
+function buildCountStep(score: SnapScore): TextStep {
+  const lines = SUBSCALES.map((subscale) => {
+    const { symptomNumbers } = score[subscale];
+    const itemList = symptomNumbers.length > 0 ? ` (nº ${symptomNumbers.join(', ')})` : '';
+    return `${SHORT_SCALE_LABELS[subscale]}: ${symptomNumbers.length}${itemList}`;
+  });
+  return {
+    kind: 'text',
+    title: 'Sintomas de cada subescala',
+    explanation:
+      'Contam os itens com nota 2 ou 3. Desatenção e hiperatividade são positivas a partir de 6; oposição, a partir de 4.',
+    note: lines.join('\n'),
+  };
+}
+
+function buildMeanSteps(
+  subscale: Subscale,
+  itemPoints: readonly number[],
+  score: SnapScore,
+): FormulaStep[] {
+  const { sumPoints, meanPoints } = score[subscale];
+  const name = SHORT_SCALE_LABELS[subscale].toLowerCase();
+  const terms = Object.fromEntries(
+    listRatings(subscale, itemPoints).map(({ itemNumber, points }) => [
+      getItemKey(itemNumber),
+      { symbol: `i${itemNumber}`, value: points, isInput: true },
+    ]),
+  );
+  return [
+    {
+      kind: 'formula',
+      title: `Soma dos itens de ${name}`,
+      formula: Object.keys(terms).join(' + '),
+      terms,
+      result: { value: sumPoints, decimals: 0 },
+    },
+    {
+      kind: 'formula',
+      title: `Média de ${name}`,
+      formula: `sumPoints / ${ITEM_RANGES[subscale].itemCount}`,
+      terms: { sumPoints: { symbol: 'soma', value: sumPoints } },
+      result: { value: meanPoints, decimals: 2 },
+    },
+  ];
+}
+
+function buildCombinedStep({ inattention, hyperactivity, combined }: SnapScore): FormulaStep {
+  return {
+    kind: 'formula',
+    title: 'Média combinada',
+    explanation: 'Reúne as somas de desatenção (D) e de hiperatividade (H).',
+    formula: `(inattention + hyperactivity) / ${ITEM_RANGES.combined.itemCount}`,
+    terms: {
+      inattention: { symbol: 'D', value: inattention.sumPoints },
+      hyperactivity: { symbol: 'H', value: hyperactivity.sumPoints },
+    },
+    result: { value: combined.meanPoints, decimals: 2 },
+  };
+}
+
+const LIMIT_ROWS: TableStep['rows'] = RATERS.map((rater) => ({
+  label: RATER_LABELS[rater],
+  cells: SCALES.map((scale) => formatNumber(getLimitMean(scale, rater), 2)),
+}));
+
+export function buildSnapSteps(
+  rater: Rater,
+  itemPoints: readonly number[],
+  score: SnapScore,
+): Step[] {
+  return [
+    buildCountStep(score),
+    ...SUBSCALES.flatMap((subscale) => buildMeanSteps(subscale, itemPoints, score)),
+    buildCombinedStep(score),
+    {
+      kind: 'table',
+      title: 'Limites das médias',
+      explanation: 'Dependem de quem responde. Uma média igual ao limite já o atinge.',
+      cornerLabel: '',
+      columnLabels: SCALES.map((scale) => COLUMN_LABELS[scale]),
+      rows: LIMIT_ROWS,
+      selectedRowIndex: RATERS.indexOf(rater),
+    },
+  ];
+}
