@@ -1,4 +1,5 @@
-import axios, { HttpStatusCode } from 'axios';
+// Named imports only: the bundler evaluates a default import at start-up.
+import { create as createAxios, HttpStatusCode } from 'axios';
 
 import { readConfig } from './config';
 import type { Stats, StatsServices } from './stats';
@@ -6,14 +7,15 @@ import type { Stats, StatsServices } from './stats';
 const TIMEOUT_MS = 10_000;
 
 export function createHttpStats(endpoint: string, timeoutMs = TIMEOUT_MS): Stats {
+  const client = createAxios({
+    timeout: timeoutMs,
+    // React Native sends cookies by default, and a cookie would identify the device.
+    withCredentials: false,
+    validateStatus: (statusCode) => statusCode < HttpStatusCode.InternalServerError,
+  });
   return {
     async send(event) {
-      const { status } = await axios.post(endpoint, event, {
-        timeout: timeoutMs,
-        // React Native sends cookies by default, and a cookie would identify the device.
-        withCredentials: false,
-        validateStatus: (statusCode) => statusCode < HttpStatusCode.InternalServerError,
-      });
+      const { status } = await client.post(endpoint, event);
       return status < HttpStatusCode.BadRequest ? 'accepted' : 'refused';
     },
   };
