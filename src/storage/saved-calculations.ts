@@ -1,16 +1,40 @@
-import { z } from 'zod';
+import { SEVERITIES } from '@/domain/tool/bands';
+import type {
+  CalculationSummary,
+  SavedCalculation,
+  StoredCalculation,
+} from '@/domain/tool/saved-calculation';
 
-import type { Severity } from '@/domain/tool/bands';
-import type { SavedCalculation } from '@/domain/tool/saved-calculation';
-
+import { parseReport, parseTextRecord } from './calculation-json';
 import type { SqlExecutor } from './database';
 
-export type CalculationSummary = Pick<
-  SavedCalculation,
-  'id' | 'toolId' | 'resultLabel' | 'band' | 'note' | 'createdAt'
-> & { severity: Severity };
+/** The largest timestamp that a Date can hold. */
+const MAX_TIMESTAMP_MS = 8.64e15;
+/** SQLite reads a negative LIMIT as no limit. */
+const NO_LIMIT = -1;
 
-export type StoredForm = Pick<SavedCalculation, 'toolId' | 'inputs' | 'units' | 'createdAt'>;
+// SQLite does not enforce column types, so these expressions do: a corrupt row must not fail the list.
+const SUMMARY_COLUMNS = `CAST(id AS TEXT) AS id, CAST(tool_id AS TEXT) AS toolId,
+  CAST(result_label AS TEXT) AS resultLabel, CAST(band AS TEXT) AS band, severity,
+  CAST(note AS TEXT) AS note,
+  CASE WHEN created_at BETWEEN 0 AND ${MAX_TIMESTAMP_MS} THEN created_at END AS createdAt,
+  CASE WHEN json_valid(report) THEN CAST(json_extract(report, '$.toolTitle') AS TEXT) END AS toolTitle`;
+
+type SummaryRow = Omit<CalculationSummary, 'severity'> & { severity: unknown };
+
+interface CalculationRow extends SummaryRow {
+  formulaVersion: number;
+  inputs: string;
+  units: string;
+  report: string;
+}
+
+function parseSummary(row: SummaryRow): CalculationSummary {
+  return {
+    ...row,
+    severity: SEVERITIES.find((severity) => severity === row.severity) ?? 'neutral',
+  };
+}
 
 export function insertCalculation(
   database: SqlExecutor,
@@ -39,34 +63,48 @@ export function insertCalculation(
 }
 
 /** Newest first. */
-export function listCalculationSummaries(database: SqlExecutor): Promise<CalculationSummary[]> {
-  return database.readRows(
-    `SELECT id, tool_id AS toolId, result_label AS resultLabel, band, severity, note,
-       created_at AS createdAt
-     FROM saved_calculations ORDER BY created_at DESC, rowid DESC`,
+export async function listCalculationSummaries(
+  database: SqlExecutor,
+  limit = NO_LIMIT,
+): Promise<CalculationSummary[]> {
+  const rows = await database.readRows<SummaryRow>(
+    `SELECT ${SUMMARY_COLUMNS} FROM saved_calculations ORDER BY created_at DESC, rowid DESC LIMIT ?`,
+    [limit],
   );
+  return rows.map(parseSummary);
 }
 
-export async function findStoredForm(
+export async function findCalculation(
   database: SqlExecutor,
   id: string,
-): Promise<StoredForm | null> {
-  const [row] = await database.readRows<{
-    toolId: string;
-    inputs: string;
-    units: string;
-    createdAt: number;
-  }>(
-    'SELECT tool_id AS toolId, inputs, units, created_at AS createdAt FROM saved_calculations WHERE id = ?',
+): Promise<StoredCalculation | null> {
+  const [row] = await database.readRows<CalculationRow>(
+    `SELECT ${SUMMARY_COLUMNS}, formula_version AS formulaVersion, inputs, units, report
+     FROM saved_calculations WHERE id = ?`,
     [id],
   );
   if (!row) return null;
-  const textRecordSchema = z.record(z.string());
   return {
-    ...row,
-    inputs: textRecordSchema.parse(JSON.parse(row.inputs)),
-    units: textRecordSchema.parse(JSON.parse(row.units)),
+    ...parseSummary(row),
+    formulaVersion: row.formulaVersion,
+    inputs: parseTextRecord(row.inputs),
+    units: parseTextRecord(row.units),
+    report: parseReport(row.report),
   };
+}
+
+export function updateCalculationNote(
+  database: SqlExecutor,
+  { id, note, updatedAt }: Pick<SavedCalculation, 'id' | 'note' | 'updatedAt'>,
+): Promise<void> {
+  return database.runStatement(
+    'UPDATE saved_calculations SET note = ?, updated_at = ? WHERE id = ?',
+    [note, updatedAt, id],
+  );
+}
+
+export function deleteCalculation(database: SqlExecutor, id: string): Promise<void> {
+  return database.runStatement('DELETE FROM saved_calculations WHERE id = ?', [id]);
 }
 
 export async function countCalculations(database: SqlExecutor): Promise<number> {

@@ -1,14 +1,17 @@
 import { appendUnit, formatQuantity } from '@/domain/numbers/format-number';
 import { convertFromCanonical } from '@/domain/numbers/units';
 
-import type { Severity } from './bands';
+import type { Band } from './bands';
 import { getTickedOptions } from './checklist';
 import type { Tool } from './definition';
 import type { Evaluation } from './evaluate-tool';
 import { getEntryUnit, type ToolForm } from './form';
 import type { Input } from './inputs';
-import type { DetailRow, ToolResult } from './result';
+import type { DetailGroup, DetailRow, Notice, ToolResult } from './result';
 import { TOOL_STRINGS } from './strings';
+
+/** Separates the items of an input that holds several, such as a checklist. */
+export const ITEM_SEPARATOR = '; ';
 
 export interface ReportLine {
   label: string;
@@ -22,12 +25,13 @@ export interface ToolReport {
   variant?: string;
   valueText: string;
   unit?: string;
-  band?: { label: string; severity: Severity };
+  secondaryValue?: ToolResult['secondaryValue'];
+  band?: Pick<Band, 'label' | 'shortLabel' | 'severity'>;
   summary?: string;
   inputs: ReportLine[];
-  details: { title: string; lines: ReportLine[] }[];
-  /** The text of each warning or critical notice. */
-  warnings: string[];
+  details: readonly DetailGroup[];
+  /** The warning and critical notices. */
+  warnings: Pick<Notice, 'severity' | 'text'>[];
 }
 
 function describeInputValue(input: Input, form: ToolForm, key: string, value: unknown): string {
@@ -43,7 +47,7 @@ function describeInputValue(input: Input, form: ToolForm, key: string, value: un
       return (
         getTickedOptions(input, entry)
           .map(({ label }) => label)
-          .join('; ') || TOOL_STRINGS.noneOfThese
+          .join(ITEM_SEPARATOR) || TOOL_STRINGS.noneOfThese
       );
     case 'boolean':
       return value ? TOOL_STRINGS.yes : TOOL_STRINGS.no;
@@ -78,7 +82,8 @@ export function buildReport(
     variant: result.variant,
     valueText: result.valueText,
     unit: result.unit,
-    band: band && { label: band.label, severity: band.severity },
+    secondaryValue: result.secondaryValue,
+    band: band && { label: band.label, shortLabel: band.shortLabel, severity: band.severity },
     summary: result.summary,
     inputs: Object.entries(tool.getDefinition().inputs)
       .filter(([key]) => evaluation.values[key] !== undefined)
@@ -86,13 +91,10 @@ export function buildReport(
         label: input.label,
         text: describeInputValue(input, form, key, evaluation.values[key]),
       })),
-    details: (result.details ?? []).map(({ title, rows }) => ({
-      title,
-      lines: rows.map(describeDetailRow),
-    })),
+    details: result.details ?? [],
     warnings: notices
       .filter(({ severity }) => severity === 'warning' || severity === 'critical')
-      .map(({ text }) => text),
+      .map(({ severity, text }) => ({ severity, text })),
   };
 }
 
@@ -100,9 +102,23 @@ function formatLines(lines: readonly ReportLine[]): string[] {
   return lines.map(({ label, text }) => `${label}: ${text}`);
 }
 
+/** Record systems that store Latin-1 drop these signs, which would turn −2 into 2 and 4–8 into 48. */
+export function replaceSpecialSigns(text: string): string {
+  return text
+    .replace(/[−–—]/g, '-')
+    .replaceAll('≥', '>=')
+    .replaceAll('≤', '<=')
+    .replaceAll('\u00A0', ' ');
+}
+
 /** Formats report as plain text for the medical record. */
 export function formatReport(report: ToolReport): string {
-  const resultText = [appendUnit(report.valueText, report.unit), report.band?.label]
+  const { secondaryValue } = report;
+  const resultText = [
+    appendUnit(report.valueText, report.unit),
+    secondaryValue && appendUnit(secondaryValue.valueText, secondaryValue.unit),
+    report.band?.label,
+  ]
     .filter(Boolean)
     .join(' - ');
   const paragraphs = [
@@ -111,14 +127,16 @@ export function formatReport(report: ToolReport): string {
       ...formatLines(report.inputs),
     ],
     [`${TOOL_STRINGS.result}: ${resultText}`, report.summary],
-    ...report.details.map(({ title, lines }) => [title, ...formatLines(lines)]),
-    report.warnings,
+    ...report.details.map(({ title, rows }) => [
+      title,
+      ...formatLines(rows.map(describeDetailRow)),
+    ]),
+    report.warnings.map(({ text }) => text),
   ];
-  // Record systems that store Latin-1 drop U+2212, which would turn a negative value positive.
-  return paragraphs
-    .map((lines) => lines.filter(Boolean).join('\n'))
-    .filter(Boolean)
-    .join('\n\n')
-    .replaceAll('−', '-')
-    .replaceAll('\u00A0', ' ');
+  return replaceSpecialSigns(
+    paragraphs
+      .map((lines) => lines.filter(Boolean).join('\n'))
+      .filter(Boolean)
+      .join('\n\n'),
+  );
 }

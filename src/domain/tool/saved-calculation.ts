@@ -1,5 +1,7 @@
 import { appendUnit } from '@/domain/numbers/format-number';
+import { findUnit } from '@/domain/numbers/units';
 
+import type { Severity } from './bands';
 import type { Tool } from './definition';
 import type { Evaluation } from './evaluate-tool';
 import { createEmptyForm, type ToolForm } from './form';
@@ -31,6 +33,33 @@ export interface SavedCalculation {
 
 export type CalculationSnapshot = Omit<SavedCalculation, 'id' | 'note' | 'createdAt' | 'updatedAt'>;
 
+/** What the list shows of a stored row. A part that is corrupt is null. */
+export interface CalculationSummary extends Pick<
+  SavedCalculation,
+  'id' | 'toolId' | 'resultLabel' | 'band' | 'note'
+> {
+  /** The tool's title when the row was saved. */
+  toolTitle: string | null;
+  severity: Severity;
+  createdAt: number | null;
+}
+
+/** A saved calculation as it is read back. A part that is corrupt is null. */
+export interface StoredCalculation extends CalculationSummary {
+  formulaVersion: number;
+  inputs: SavedCalculation['inputs'] | null;
+  units: SavedCalculation['units'] | null;
+  report: ToolReport | null;
+}
+
+/** Formats a result on one line, such as "139 mg/dL · Limítrofe". */
+export function formatResultLine({
+  resultLabel,
+  band,
+}: Pick<SavedCalculation, 'resultLabel' | 'band'>): string {
+  return band ? `${resultLabel} · ${band}` : resultLabel;
+}
+
 /** Counts code points, as SQLite's length() does, so that an emoji is not two characters. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;
@@ -60,23 +89,33 @@ export function createSnapshot(
   };
 }
 
-/** Rebuilds the form of a saved calculation. Inputs that the tool gained later take their defaults. */
+/**
+ * Rebuilds the form of a saved calculation. Inputs that the tool gained later take their defaults.
+ * A number whose unit is missing or unknown stays empty, so that it is never read in another unit.
+ */
 export function restoreForm(
   inputs: Inputs,
   saved: Pick<SavedCalculation, 'inputs' | 'units' | 'createdAt'>,
 ): ToolForm {
-  const { [REFERENCE_TIME_KEY]: referenceTime = '', ...entries } = saved.inputs;
+  const { [REFERENCE_TIME_KEY]: referenceTime = '', ...savedEntries } = saved.inputs;
   const emptyForm = createEmptyForm(
     inputs,
     'conventional',
     Date.parse(referenceTime) || saved.createdAt,
   );
-  const units: Record<string, string> = {};
-  const entryUnits: Record<string, string> = {};
-  for (const [key, canonicalLabel] of Object.entries(emptyForm.units)) {
-    const unitLabel = saved.units[key] ?? canonicalLabel;
-    units[key] = unitLabel;
-    entryUnits[key] = saved.units[`${key}${ENTRY_UNIT_SUFFIX}`] ?? unitLabel;
+  const entries = { ...emptyForm.entries, ...savedEntries };
+  const units = { ...emptyForm.units };
+  const entryUnits = { ...emptyForm.units };
+  for (const [key, input] of Object.entries(inputs)) {
+    if (input.kind !== 'number') continue;
+    const entryUnitLabel = saved.units[`${key}${ENTRY_UNIT_SUFFIX}`] ?? saved.units[key];
+    const entryUnit = input.units.find(({ label }) => label === entryUnitLabel);
+    if (entryUnit) {
+      units[key] = findUnit(input.units, saved.units[key]).label;
+      entryUnits[key] = entryUnit.label;
+    } else {
+      delete entries[key];
+    }
   }
-  return { ...emptyForm, entries: { ...emptyForm.entries, ...entries }, units, entryUnits };
+  return { ...emptyForm, entries, units, entryUnits };
 }

@@ -1,15 +1,59 @@
-import { type ReactNode, useCallback } from 'react';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatDate, formatTime } from '@/domain/dates/date-text';
-import { restoreForm } from '@/domain/tool/saved-calculation';
+import {
+  isReopenable,
+  type ReopenableCalculation,
+  reopenCalculation,
+  type ReopenedCalculation,
+} from '@/domain/saved/reopen-calculation';
 import type { ToolEntry } from '@/features/catalogue/catalogue-entry';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
-import { useStoredQuery } from '@/features/shell/use-stored-query';
 import { ToolScreen } from '@/features/tool/tool-screen';
-import type { Database } from '@/storage/database';
-import { findStoredForm } from '@/storage/saved-calculations';
 import { Banner } from '@/ui/banner';
+
+import { CalculationLoader } from './calculation-loader';
+import { describeSavedDate } from './saved-date';
+
+/** Shows both results when the formula changed, or when they differ for any other reason. */
+function ComparisonBanner({
+  hasFormulaChanged,
+  savedResult,
+  currentResult,
+}: ReopenedCalculation): ReactNode {
+  const { t } = useTranslation('saved');
+  if (!hasFormulaChanged && savedResult === currentResult) return null;
+  return (
+    <Banner
+      severity="warning"
+      title={t(hasFormulaChanged ? 'formulaChanged' : 'resultChanged')}
+      text={t('bothResults', { savedResult, currentResult: currentResult ?? t('noCurrentResult') })}
+    />
+  );
+}
+
+function RestoredTool({
+  tool,
+  calculation,
+}: {
+  tool: ToolEntry;
+  calculation: ReopenableCalculation;
+}): ReactNode {
+  const { t } = useTranslation('saved');
+  const [reopened] = useState(() => reopenCalculation(tool, calculation));
+  const banner = (
+    <>
+      <Banner
+        severity="neutral"
+        icon={Bookmark}
+        text={describeSavedDate(calculation.createdAt, t)}
+      />
+      <ComparisonBanner {...reopened} />
+    </>
+  );
+  return <ToolScreen tool={tool} saved={{ form: reopened.form, banner }} />;
+}
 
 export function ReopenedTool({
   tool,
@@ -18,20 +62,16 @@ export function ReopenedTool({
   tool: ToolEntry;
   calculationId: string;
 }): ReactNode {
-  const { t } = useTranslation('saved');
-  const [query] = useStoredQuery(
-    useCallback((database: Database) => findStoredForm(database, calculationId), [calculationId]),
-  );
-  if (query.status === 'pending') return null;
-  if (query.status === 'failed' || query.data?.toolId !== tool.id) return <NotFoundScreen />;
-
-  const savedAt = new Date(query.data.createdAt);
-  const form = restoreForm(tool.getDefinition().inputs, query.data);
-  const banner = (
-    <Banner
-      severity="neutral"
-      text={t('savedAt', { date: formatDate(savedAt), time: formatTime(savedAt) })}
+  return (
+    <CalculationLoader
+      calculationId={calculationId}
+      renderScreen={(calculation) =>
+        calculation.toolId === tool.id && isReopenable(calculation) ? (
+          <RestoredTool tool={tool} calculation={calculation} />
+        ) : (
+          <NotFoundScreen />
+        )
+      }
     />
   );
-  return <ToolScreen tool={tool} saved={{ form, banner }} />;
 }

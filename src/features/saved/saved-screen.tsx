@@ -1,87 +1,109 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import DatabaseZap from 'lucide-react-native/icons/database-zap';
-import type { ReactNode } from 'react';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { formatDate } from '@/domain/dates/date-text';
-import { findEntry } from '@/features/catalogue/catalogue';
+import type { SavedRecord } from '@/domain/saved/saved-record';
+import { createRecordSearch } from '@/domain/saved/search-records';
+import { CATALOGUE } from '@/features/catalogue/catalogue';
+import { StorageBanner } from '@/features/shell/storage-banner';
 import { useStoredQuery } from '@/features/shell/use-stored-query';
-import { type CalculationSummary, listCalculationSummaries } from '@/storage/saved-calculations';
-import { Card } from '@/ui/card';
+import type { Database } from '@/storage/database';
 import { EmptyState } from '@/ui/empty-state';
-import { Screen } from '@/ui/screen';
+import { Screen, ScreenScrollView } from '@/ui/screen';
 import { TabTitle } from '@/ui/screen-header';
-import { Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
+import { SearchField } from '@/ui/search-field';
 
-function SavedRow({
-  id,
-  toolId,
-  resultLabel,
-  band,
-  severity,
-  note,
-  createdAt,
-}: CalculationSummary): ReactNode {
-  const colors = useColors();
+import { listRecords } from './list-records';
+import { ReadFailure } from './read-failure';
+import { RecordList } from './record-list';
+
+const FIRST_PAGE_SIZE = 50;
+
+interface SearchProps {
+  query: string;
+  onClearQuery: () => void;
+}
+
+function Matches({
+  records,
+  query,
+  onClearQuery,
+}: SearchProps & { records: SavedRecord[] }): ReactNode {
+  const { t } = useTranslation('saved');
+  const searchRecords = useMemo(() => createRecordSearch(records, CATALOGUE), [records]);
+  const matches = searchRecords(query);
+  // The key starts each query's matches at the top of the list.
+  if (matches.length > 0) return <RecordList key={query} records={matches} />;
   return (
-    <Pressable
-      role="button"
-      onPress={() => router.navigate(`/tool/${toolId}?saved=${id}`)}
-      className="px-margin pb-3 active:opacity-70"
-    >
-      <Card className="flex-row gap-3 p-3.5">
-        <View className="w-1 rounded-full" style={{ backgroundColor: colors[severity] }} />
-        <View className="flex-1">
-          <Text size="row" font="strong">
-            {findEntry(toolId)?.title ?? toolId}
-          </Text>
-          <Text color="muted">
-            <Text font="monoStrong">{resultLabel}</Text>
-            {band && ` · ${band}`}
-          </Text>
-          {note ? (
-            <Text size="caption" color="muted" numberOfLines={2}>
-              {note}
-            </Text>
-          ) : null}
-        </View>
-        <Text size="caption" color="muted">
-          {formatDate(new Date(createdAt))}
-        </Text>
-      </Card>
-    </Pressable>
+    <ScreenScrollView>
+      <EmptyState
+        icon={SearchX}
+        title={t('noMatchTitle')}
+        message={t('noMatchMessage')}
+        action={{ label: t('showAll'), onPress: onClearQuery }}
+      />
+    </ScreenScrollView>
+  );
+}
+
+/** Searches every record, not only those that the list has loaded. */
+function SearchResults(props: SearchProps): ReactNode {
+  const [records, reloadRecords] = useStoredQuery(listRecords);
+  if (records.status === 'pending') return null;
+  if (records.status === 'failed') return <ReadFailure onRetry={reloadRecords} />;
+  return <Matches records={records.data} {...props} />;
+}
+
+function SavedRecords(): ReactNode {
+  const { t } = useTranslation(['saved', 'common']);
+  const [query, setQuery] = useState('');
+  const [limit, setLimit] = useState(FIRST_PAGE_SIZE);
+  const [records, reloadRecords] = useStoredQuery(
+    useCallback((database: Database) => listRecords(database, limit), [limit]),
+  );
+
+  if (records.status === 'pending') return null;
+  if (records.status === 'failed') return <ReadFailure onRetry={reloadRecords} />;
+  if (records.data.length === 0) {
+    // The search field is hidden here, and its query must not hide the next record that is saved.
+    if (query !== '') setQuery('');
+    return (
+      <EmptyState
+        icon={Bookmark}
+        title={t('emptyTitle')}
+        message={t('emptyMessage')}
+        action={{ label: t('common:goHome'), onPress: () => router.navigate('/') }}
+      />
+    );
+  }
+  const hasMoreRecords = records.data.length === limit;
+  return (
+    <>
+      <View className="px-margin pb-3">
+        <SearchField placeholder={t('searchPlaceholder')} query={query} onChangeQuery={setQuery} />
+      </View>
+      {query.trim() === '' ? (
+        <RecordList
+          records={records.data}
+          onEndReached={hasMoreRecords ? () => setLimit(limit * 2) : undefined}
+        />
+      ) : (
+        <SearchResults query={query} onClearQuery={() => setQuery('')} />
+      )}
+    </>
   );
 }
 
 export function SavedScreen(): ReactNode {
-  const { t } = useTranslation(['saved', 'common']);
-  const [query, reloadSummaries] = useStoredQuery(listCalculationSummaries);
+  const { t } = useTranslation('saved');
   return (
     <Screen isTab>
       <TabTitle>{t('title')}</TabTitle>
-      {query.status === 'failed' && (
-        <EmptyState
-          icon={DatabaseZap}
-          title={t('loadFailedTitle')}
-          message={t('loadFailedMessage')}
-          action={{ label: t('common:retry'), onPress: reloadSummaries }}
-        />
-      )}
-      {query.status === 'loaded' && query.data.length === 0 && (
-        <EmptyState
-          icon={Bookmark}
-          title={t('emptyTitle')}
-          message={t('emptyMessage')}
-          action={{ label: t('common:goHome'), onPress: () => router.navigate('/') }}
-        />
-      )}
-      {query.status === 'loaded' && query.data.length > 0 && (
-        <FlashList data={query.data} renderItem={({ item }) => <SavedRow {...item} />} />
-      )}
+      <StorageBanner className="px-margin" />
+      <SavedRecords />
     </Screen>
   );
 }

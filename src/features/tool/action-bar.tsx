@@ -5,7 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { Tool } from '@/domain/tool/definition';
 import { formatReport } from '@/domain/tool/report';
-import { type CalculationSnapshot, createSnapshot } from '@/domain/tool/saved-calculation';
+import {
+  type CalculationSnapshot,
+  createSnapshot,
+  formatResultLine,
+} from '@/domain/tool/saved-calculation';
 import { openNoteEditor } from '@/features/note/note-request';
 import { useAppStorage } from '@/features/shell/app-storage';
 import { StorageBanner } from '@/features/shell/storage-banner';
@@ -41,7 +45,7 @@ export function ActionBar({ tool }: { tool: Tool }): ReactNode {
     const snapshot = takeSnapshot();
     openNoteEditor({
       title: t('save'),
-      subtitle: [tool.title, snapshot.resultLabel, snapshot.band].filter(Boolean).join(' · '),
+      subtitle: `${tool.title} · ${formatResultLine(snapshot)}`,
       async saveNote(note) {
         const nowMs = getNowMs();
         await insertCalculation(database, {
