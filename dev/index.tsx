@@ -8,9 +8,12 @@ import { createPhoneServices } from '@/services/phone-services';
 
 import { createLabelStandIns } from './label-stand-ins';
 import { createPreviewAlertServices } from './preview-alerts';
+import { createStorageStandIns } from './storage-stand-ins';
 
+const phoneServices = createPhoneServices();
 const services = {
-  ...createPhoneServices(),
+  ...phoneServices,
+  ...createStorageStandIns(phoneServices),
   ...createLabelStandIns(),
   ...(Platform.OS === 'web' && createPreviewAlertServices()),
 };

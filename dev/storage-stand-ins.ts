@@ -1,0 +1,84 @@
+import { getLinkingURL } from 'expo-linking';
+
+import { MINUTE_MS } from '@/domain/cpr/duration';
+import type { SavedCalculation } from '@/domain/tool/saved-calculation';
+import { ldlTool } from '@/domain/tools/ldl';
+import { CATALOGUE } from '@/features/catalogue/catalogue';
+import type { Services } from '@/services/services';
+import { writeCodeLog } from '@/storage/code-logs';
+import { createDatabase, type SqlExecutor } from '@/storage/database';
+import { migrateDatabase } from '@/storage/migrations';
+import { countCalculations, insertCalculation } from '@/storage/saved-calculations';
+
+import { createSampleCalculation, createSampleCodeLog } from './sample-records';
+
+const NOTES = [
+  'Leito 4, reavaliar diurese às 11h',
+  'Repetir em 3 meses',
+  '',
+  'Box 2, aguarda exames',
+  '',
+];
+const ROW_INTERVAL_MS = 347 * MINUTE_MS;
+
+/** Inserts one CPR log, and rowCount calculations that cycle through the tools. */
+async function insertSampleRows(database: SqlExecutor, rowCount: number): Promise<void> {
+  const nowMs = Date.now();
+  const samples = CATALOGUE.filter((entry) => 'getDefinition' in entry).map((tool) =>
+    createSampleCalculation(tool, nowMs),
+  );
+  const cycleCount = Math.ceil(rowCount / samples.length);
+  const rows = Array.from({ length: cycleCount }, () => samples)
+    .flat()
+    .slice(0, rowCount);
+  for (const [index, row] of rows.entries()) {
+    await insertCalculation(database, {
+      ...row,
+      id: `sample-${index}`,
+      note: NOTES[index % NOTES.length] ?? '',
+      createdAt: nowMs - index * ROW_INTERVAL_MS,
+    });
+  }
+  await writeCodeLog(database, createSampleCodeLog(nowMs - 2.5 * ROW_INTERVAL_MS));
+}
+
+/** Inserts a row of an earlier formula, a row of an unknown tool, and a corrupt row. */
+async function insertFaultyRows(database: SqlExecutor): Promise<void> {
+  const sample = createSampleCalculation(ldlTool, Date.now());
+  const faults: Partial<SavedCalculation>[] = [
+    {
+      id: 'outdated',
+      formulaVersion: 0,
+      resultLabel: '143 mg/dL',
+      report: { ...sample.report, valueText: '143' },
+    },
+    { id: 'unknown', toolId: 'unknown' },
+    { id: 'corrupt' },
+  ];
+  for (const fault of faults) await insertCalculation(database, { ...sample, ...fault });
+  await database.runStatement(
+    "UPDATE saved_calculations SET inputs = '{', report = '{', created_at = '' WHERE id = 'corrupt'",
+  );
+}
+
+/**
+ * Prepares the database as the `storage` parameter of the launch URL asks: a number of sample rows,
+ * `faulty` or `unavailable`. A database that already holds calculations gains no rows.
+ */
+export function createStorageStandIns({ openSqlite }: Services): Partial<Services> {
+  const scenario = getLinkingURL()?.match(/[?&]storage=(\d+|faulty|unavailable)/)?.[1];
+  if (!scenario) return {};
+  return {
+    async openSqlite() {
+      if (scenario === 'unavailable') throw new Error('The launch URL has storage=unavailable');
+      const connection = await openSqlite();
+      await migrateDatabase(connection);
+      await createDatabase(connection).runTransaction(async (transaction) => {
+        if ((await countCalculations(transaction)) > 0) return;
+        if (scenario === 'faulty') await insertFaultyRows(transaction);
+        else await insertSampleRows(transaction, Number(scenario));
+      });
+      return connection;
+    },
+  };
+}
