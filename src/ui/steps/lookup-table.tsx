@@ -5,14 +5,23 @@ import { View } from 'react-native';
 import type { TableStep } from '@/domain/tool/steps';
 import { Text } from '@/ui/text';
 
+/** Sizes a column by its longest text, which in a monospaced font is also its widest. */
+function createColumnStyle(texts: readonly (string | undefined)[]): { flex: number } {
+  return { flex: Math.max(...texts.map((text) => text?.length ?? 0)) + 1 };
+}
+
 export function LookupTable({ step }: { step: TableStep }): ReactNode {
   const { t } = useTranslation('tool');
   const isColumnSelected = (index: number): boolean =>
     (step.selectedColumnIndex ?? index) === index;
+  const labelStyle = createColumnStyle([step.cornerLabel, ...step.rows.map(({ label }) => label)]);
+  const columnStyles = step.columnLabels.map((label, index) =>
+    createColumnStyle([label, ...step.rows.map(({ cells }) => cells[index])]),
+  );
   return (
     <View className="gap-0.5">
       <View className="flex-row items-center gap-0.5 py-1">
-        <Text size="label" font="mono" color="muted" className="flex-[1.7]">
+        <Text size="label" font="mono" color="muted" style={labelStyle}>
           {step.cornerLabel}
         </Text>
         {step.columnLabels.map((label, index) => (
@@ -21,7 +30,8 @@ export function LookupTable({ step }: { step: TableStep }): ReactNode {
             size="label"
             font={isColumnSelected(index) ? 'monoStrong' : 'mono'}
             color={isColumnSelected(index) ? 'text' : 'muted'}
-            className="flex-1 text-center"
+            className="text-center"
+            style={columnStyles[index]}
           >
             {label}
           </Text>
@@ -35,7 +45,7 @@ export function LookupTable({ step }: { step: TableStep }): ReactNode {
               size="label"
               font={isRowSelected ? 'monoStrong' : 'mono'}
               color={isRowSelected ? 'text' : 'muted'}
-              className="flex-[1.7]"
+              style={labelStyle}
             >
               {row.label}
             </Text>
@@ -44,7 +54,8 @@ export function LookupTable({ step }: { step: TableStep }): ReactNode {
               return (
                 <View
                   key={columnIndex}
-                  className={`flex-1 items-center rounded-badge py-[5px] ${isSelected ? 'bg-primary' : 'bg-surface'}`}
+                  style={columnStyles[columnIndex]}
+                  className={`items-center rounded-badge py-[5px] ${isSelected ? 'bg-primary' : 'bg-surface'}`}
                 >
                   <Text
                     size="label"
