@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 /** In these files an expected null means "no result". In the others it asserts nothing. */
-const STRICT_NULL_FILES = ['ldl'];
+const STRICT_NULL_FILES = ['ldl', 'growth', 'fenton', 'phototherapy'];
 const FLOAT_TOLERANCE = 1e-9;
 
 function matchesExpected(actual, expected, tolerance) {

@@ -1,0 +1,42 @@
+import { createFixedUnit, LENGTH_UNITS } from '@/domain/numbers/units';
+import { SEX_INPUT } from '@/domain/tool/common-inputs';
+import type { ChoiceInput, NumberInput } from '@/domain/tool/inputs';
+
+import { SEX_LABELS } from './strings';
+
+export const CHILD_SEX_INPUT = {
+  ...SEX_INPUT,
+  options: [
+    { value: 'male', label: SEX_LABELS.male },
+    { value: 'female', label: SEX_LABELS.female },
+  ],
+} as const satisfies ChoiceInput;
+
+export const GESTATIONAL_WEEKS_INPUT = {
+  kind: 'number',
+  label: 'Idade gestacional',
+  shortLabel: 'Semanas',
+  isInteger: true,
+  units: createFixedUnit('semanas'),
+  min: 22,
+  max: 50,
+} as const satisfies NumberInput;
+
+export const GESTATIONAL_DAYS_INPUT = {
+  kind: 'number',
+  label: 'Dias adicionais',
+  isOptional: true,
+  isInteger: true,
+  units: createFixedUnit('dias'),
+  min: 0,
+  max: 6,
+} as const satisfies NumberInput;
+
+export const HEAD_CIRCUMFERENCE_INPUT = {
+  kind: 'number',
+  label: 'Perímetro cefálico',
+  shortLabel: 'PC',
+  units: LENGTH_UNITS,
+  min: 15,
+  max: 70,
+} as const satisfies NumberInput;

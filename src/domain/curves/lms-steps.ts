@@ -1,0 +1,118 @@
+import { formatNumber, formatSigned, formatTrimmed } from '@/domain/numbers/format-number';
+import type { FormulaStep, FormulaTerm, Step, TableStep } from '@/domain/tool/steps';
+
+import { getRow, getRowIndex, type LmsLookup, type LmsScore, type Tail } from './lms';
+import { LMS_STRINGS, PERCENTILE_DECIMALS, Z_SCORE_DECIMALS } from './strings';
+
+export interface LmsNotation {
+  /** Names the measurement in the symbolic formula. */
+  symbol: string;
+  unitLabel: string;
+  medianDecimals: number;
+  /** Heads the table's column of ages or lengths. */
+  positionLabel: string;
+}
+
+type LmsTerms = Record<'measurement' | 'l' | 'm' | 's', FormulaTerm>;
+
+const L_DECIMALS = 4;
+const S_DECIMALS = 5;
+
+function buildLookupStep(lookup: LmsLookup, notation: LmsNotation): TableStep {
+  const index = getRowIndex(lookup.table, lookup.position);
+  const isOnRow = Number.isInteger(index);
+  const nearestRows = [-2, -1, 0, 1, 2]
+    .map((offset) => Math.round(index) + offset)
+    .filter(
+      (candidate) => candidate !== index && candidate >= 0 && candidate < lookup.table.m.length,
+    )
+    .sort((first, second) => Math.abs(first - index) - Math.abs(second - index))
+    .slice(0, 2)
+    .map((candidate) => getRow(lookup.table, candidate));
+  const rows = [lookup, ...nearestRows].sort((first, second) => first.position - second.position);
+  return {
+    kind: 'table',
+    title: LMS_STRINGS.lookup,
+    explanation: LMS_STRINGS.lookupExplanation,
+    note: isOnRow ? undefined : LMS_STRINGS.interpolated,
+    cornerLabel: notation.positionLabel,
+    columnLabels: ['L', 'M', 'S'],
+    rows: rows.map(({ position, l, m, s }) => ({
+      label: formatTrimmed(position, 2),
+      cells: [
+        formatNumber(l, L_DECIMALS),
+        formatNumber(m, notation.medianDecimals),
+        formatNumber(s, S_DECIMALS),
+      ],
+    })),
+    selectedRowIndex: rows.indexOf(lookup),
+  };
+}
+
+function buildTailSteps(
+  tail: Tail,
+  zScore: number,
+  terms: LmsTerms,
+  { medianDecimals: decimals, unitLabel }: LmsNotation,
+): FormulaStep[] {
+  const isUpper = tail.sign > 0;
+  const buildCurveStep = (magnitude: number, value: number): FormulaStep => ({
+    kind: 'formula',
+    title: LMS_STRINGS.describeCurveValue(formatSigned(magnitude * tail.sign)),
+    formula: `m * (1 ${isUpper ? '+' : '-'} ${magnitude} * l * s) ** (1 / l)`,
+    terms,
+    result: { value, decimals, unit: unitLabel },
+  });
+  const buildCurveTerm = (magnitude: number, value: number): FormulaTerm => ({
+    symbol: LMS_STRINGS.describeCurveSymbol(formatSigned(magnitude * tail.sign)),
+    value,
+    decimals,
+  });
+  return [
+    buildCurveStep(2, tail.valueAtZ2),
+    buildCurveStep(3, tail.valueAtZ3),
+    {
+      kind: 'formula',
+      title: LMS_STRINGS.restrictedZScore,
+      explanation: LMS_STRINGS.restrictedExplanation,
+      formula: isUpper
+        ? '3 + (measurement - valueAtZ3) / (valueAtZ3 - valueAtZ2)'
+        : '-3 + (measurement - valueAtZ3) / (valueAtZ2 - valueAtZ3)',
+      terms: {
+        measurement: terms.measurement,
+        valueAtZ2: buildCurveTerm(2, tail.valueAtZ2),
+        valueAtZ3: buildCurveTerm(3, tail.valueAtZ3),
+      },
+      result: { value: zScore, decimals: Z_SCORE_DECIMALS },
+    },
+  ];
+}
+
+export function buildLmsSteps(score: LmsScore, notation: LmsNotation): Step[] {
+  const { lookup, tail, zScore } = score;
+  const terms: LmsTerms = {
+    measurement: { symbol: notation.symbol, value: score.measurement, isInput: true },
+    l: { symbol: 'L', value: lookup.l, decimals: lookup.l === 1 ? 0 : L_DECIMALS },
+    m: { symbol: 'M', value: lookup.m, decimals: notation.medianDecimals },
+    s: { symbol: 'S', value: lookup.s, decimals: S_DECIMALS },
+  };
+  return [
+    buildLookupStep(lookup, notation),
+    {
+      kind: 'formula',
+      title: LMS_STRINGS.zScore,
+      formula: '((measurement / m) ** l - 1) / (l * s)',
+      terms,
+      result: { value: score.unrestrictedZScore, decimals: Z_SCORE_DECIMALS },
+    },
+    ...(tail ? buildTailSteps(tail, zScore, terms, notation) : []),
+    {
+      kind: 'formula',
+      title: LMS_STRINGS.percentile,
+      explanation: LMS_STRINGS.percentileExplanation,
+      formula: 'normalCdf(zScore) * 100',
+      terms: { zScore: { symbol: 'z', value: zScore } },
+      result: { value: score.percentile, decimals: PERCENTILE_DECIMALS },
+    },
+  ];
+}

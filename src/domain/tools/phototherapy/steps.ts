@@ -1,0 +1,114 @@
+import { formatNumber } from '@/domain/numbers/format-number';
+import { removeFloatError } from '@/domain/numbers/rounding';
+import { convertFromCanonical } from '@/domain/numbers/units';
+import type { FormulaStep, Step, TableStep } from '@/domain/tool/steps';
+import { TOOL_STRINGS } from '@/domain/tool/strings';
+
+import type { Assessment } from './assessment';
+import {
+  coversAge,
+  ESCALATION_MARGIN_MG_DL,
+  getDisplayedValue,
+  getThresholds,
+} from './calculation';
+import { describeRiskGroup, PHOTOTHERAPY_STRINGS, TREATMENT_STRINGS } from './strings';
+
+const TABULATED_TREATMENTS = ['phototherapy', 'exchange'] as const;
+
+function buildLookupStep({ riskGroup, ageHours }: Assessment): TableStep {
+  const hours = [ageHours - 1, ageHours, ageHours + 1].filter(coversAge);
+  return {
+    kind: 'table',
+    title: PHOTOTHERAPY_STRINGS.lookupStep,
+    explanation: PHOTOTHERAPY_STRINGS.lookupExplanation,
+    note: PHOTOTHERAPY_STRINGS.describeTable(describeRiskGroup(riskGroup)),
+    cornerLabel: PHOTOTHERAPY_STRINGS.hours,
+    columnLabels: TABULATED_TREATMENTS.map(
+      (treatment) => TREATMENT_STRINGS[treatment].abbreviation,
+    ),
+    rows: hours.map((hour) => ({
+      label: formatNumber(hour),
+      cells: TABULATED_TREATMENTS.map((treatment) =>
+        formatNumber(getThresholds(riskGroup, hour)[treatment], 1),
+      ),
+    })),
+    selectedRowIndex: hours.indexOf(ageHours),
+  };
+}
+
+function buildEscalationStep({ thresholds }: Assessment): FormulaStep {
+  return {
+    kind: 'formula',
+    title: PHOTOTHERAPY_STRINGS.escalationStep,
+    formula: `exchangeMgDl - ${ESCALATION_MARGIN_MG_DL}`,
+    terms: {
+      exchangeMgDl: { symbol: TREATMENT_STRINGS.exchange.abbreviation, value: thresholds.exchange },
+    },
+    result: { value: thresholds.escalation, decimals: 1, unit: 'mg/dL' },
+  };
+}
+
+function buildConversionSteps({ thresholds, comparedTreatment, unit }: Assessment): FormulaStep[] {
+  if (!unit.conversion) return [];
+  const thresholdMgDl = thresholds[comparedTreatment];
+  return [
+    {
+      kind: 'formula',
+      title: TOOL_STRINGS.describeConversion(PHOTOTHERAPY_STRINGS.threshold, unit.label),
+      formula: `thresholdMgDl * ${convertFromCanonical(1, unit)}`,
+      terms: {
+        thresholdMgDl: {
+          symbol: TREATMENT_STRINGS[comparedTreatment].abbreviation,
+          value: thresholdMgDl,
+        },
+      },
+      result: {
+        value: convertFromCanonical(thresholdMgDl, unit),
+        decimals: unit.decimals,
+        unit: unit.label,
+      },
+    },
+  ];
+}
+
+function buildDifferenceStep({
+  bilirubinMgDl,
+  thresholds,
+  comparedTreatment,
+  unit,
+}: Assessment): FormulaStep {
+  const bilirubin = getDisplayedValue(bilirubinMgDl, unit);
+  const threshold = getDisplayedValue(thresholds[comparedTreatment], unit);
+  return {
+    kind: 'formula',
+    title: PHOTOTHERAPY_STRINGS.difference,
+    explanation: PHOTOTHERAPY_STRINGS.differenceExplanation,
+    formula: 'bilirubin - threshold',
+    terms: {
+      bilirubin: { symbol: PHOTOTHERAPY_STRINGS.bilirubin, value: bilirubin, isInput: true },
+      threshold: { symbol: TREATMENT_STRINGS[comparedTreatment].abbreviation, value: threshold },
+    },
+    result: {
+      value: removeFloatError(bilirubin - threshold),
+      decimals: unit.decimals,
+      unit: unit.label,
+    },
+  };
+}
+
+export function buildPhototherapySteps(assessment: Assessment): Step[] {
+  const steps: Step[] = [
+    buildLookupStep(assessment),
+    buildEscalationStep(assessment),
+    ...buildConversionSteps(assessment),
+    buildDifferenceStep(assessment),
+  ];
+  if (assessment.hasEncephalopathy) {
+    steps.push({
+      kind: 'text',
+      title: PHOTOTHERAPY_STRINGS.encephalopathyTitle,
+      explanation: PHOTOTHERAPY_STRINGS.encephalopathy,
+    });
+  }
+  return steps;
+}
