@@ -1,3 +1,5 @@
+import 'react-native-gesture-handler/jestSetup';
+
 import '@/i18n/i18n';
 
 // The test renderer computes no layout, so FlashList is told the size of a phone.
