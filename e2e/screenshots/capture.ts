@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-const DEVICES = [
+export const DEVICES = [
   { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
   { width: 360, height: 640, insets: { top: 24, bottom: 0 } },
 ];
