@@ -1,5 +1,4 @@
-export const PATIENT_GROUPS = ['adult', 'child'] as const;
-export type PatientGroup = (typeof PATIENT_GROUPS)[number];
+export type PatientGroup = 'adult' | 'child';
 
 export interface Patient {
   /** Null until the user chooses. */
@@ -7,6 +6,8 @@ export interface Patient {
   /** Only a child has one. */
   weightKg: number | null;
 }
+
+export const UNKNOWN_PATIENT: Patient = { group: null, weightKg: null };
 
 /** Part of the stored format. The app logs `cycleEnd` and `abandoned`; the user logs the rest. */
 export const CODE_EVENT_TYPES = [
@@ -23,7 +24,7 @@ export type CodeEventType = (typeof CODE_EVENT_TYPES)[number];
 
 export interface CodeEvent {
   type: CodeEventType;
-  /** Time since the start of the log. */
+  /** Time since the start of the log, a whole number of seconds. */
   elapsedMs: number;
   /** The user's words in a `note`; empty in every other type. */
   text: string;
@@ -43,6 +44,10 @@ export interface CodeLog {
 
 export type EndedCodeLog = CodeLog & { endedAtMs: number };
 
+export function isUserEvent({ type }: CodeEvent): boolean {
+  return type !== 'cycleEnd' && type !== 'abandoned';
+}
+
 export function countEvents(events: readonly CodeEvent[], type: CodeEventType): number {
   return events.filter((event) => event.type === type).length;
 }
@@ -50,4 +55,9 @@ export function countEvents(events: readonly CodeEvent[], type: CodeEventType): 
 /** True when circulation has returned and no new arrest has followed. */
 export function hasRosc(events: readonly CodeEvent[]): boolean {
   return countEvents(events, 'rosc') > countEvents(events, 'rearrest');
+}
+
+/** True when the log was left open, so that its end is only the time of its last event. */
+export function isAbandoned(events: readonly CodeEvent[]): boolean {
+  return events.at(-1)?.type === 'abandoned';
 }
