@@ -1,5 +1,7 @@
 import type { AlertServices } from './alerts';
+import { createPhoneNotifications } from './phone-notifications';
+import { playTone, startMetronome } from './phone-sounds';
 
 export function createAlertServices(): AlertServices {
-  return {};
+  return { sounds: { playTone, startMetronome }, notifications: createPhoneNotifications() };
 }

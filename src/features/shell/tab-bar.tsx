@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
@@ -10,6 +12,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/ui/icon';
 import { useBottomPadding } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import type { ColorName } from '@/ui/tokens';
 
 const TABS = [
   { routeName: 'index', labelKey: 'tabs.tools', icon: LayoutGrid },
@@ -18,46 +21,76 @@ const TABS = [
   { routeName: 'settings', labelKey: 'tabs.settings', icon: Settings },
 ] as const;
 
+function TabLabel({ color, children }: { color: ColorName; children: string }): ReactNode {
+  return (
+    <Text
+      size="label"
+      font="strong"
+      color={color}
+      numberOfLines={1}
+      maxFontSizeMultiplier={1}
+      className="tracking-[-0.4px]"
+    >
+      {children}
+    </Text>
+  );
+}
+
+function CprButton(): ReactNode {
+  const { t } = useTranslation('cpr');
+  return (
+    <Pressable
+      role="tab"
+      aria-selected={false}
+      onPress={() => router.navigate('/cpr')}
+      className="items-center justify-between active:opacity-80"
+    >
+      <View className="h-[54px] w-[54px] items-center justify-center rounded-full border-4 border-tab-bar bg-white">
+        <Icon glyph={HeartPulse} size={26} color="tabBar" />
+      </View>
+      <TabLabel color="tabBarInactive">{t('shortTitle')}</TabLabel>
+    </Pressable>
+  );
+}
+
+/**
+ * The bar's surface starts below its top edge, so that the raised button lies inside the bar:
+ * Android drops a touch outside the bounds of a parent.
+ */
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const activeRouteName = state.routes[state.index]?.name;
+  const tabs = TABS.map(({ routeName, labelKey, icon }) => {
+    const isActive = routeName === activeRouteName;
+    const color = isActive ? 'white' : 'tabBarInactive';
+    return (
+      <Pressable
+        key={routeName}
+        role="tab"
+        aria-selected={isActive}
+        onPress={() => navigation.navigate(routeName)}
+        className="grow items-center gap-0.5 pt-2 active:opacity-60"
+      >
+        <View
+          className={`h-7 w-12 items-center justify-center overflow-hidden rounded-field ${isActive ? 'bg-[#FFFFFF29]' : ''}`}
+        >
+          <Icon glyph={icon} color={color} />
+        </View>
+        <TabLabel color={color}>{t(labelKey)}</TabLabel>
+      </Pressable>
+    );
+  });
+
   return (
     <View
       role="tablist"
-      className="flex-row rounded-t-result bg-tab-bar px-1"
+      className="flex-row bg-background px-1"
       style={{ paddingBottom: useBottomPadding() }}
     >
-      {TABS.filter(({ routeName }) => state.routeNames.includes(routeName)).map(
-        ({ routeName, labelKey, icon }) => {
-          const isActive = routeName === activeRouteName;
-          const color = isActive ? 'white' : 'tabBarInactive';
-          return (
-            <Pressable
-              key={routeName}
-              role="tab"
-              aria-selected={isActive}
-              onPress={() => navigation.navigate(routeName)}
-              className="flex-1 items-center gap-0.5 pt-2 active:opacity-60"
-            >
-              <View
-                className={`h-7 w-12 items-center justify-center overflow-hidden rounded-field ${isActive ? 'bg-[#FFFFFF29]' : ''}`}
-              >
-                <Icon glyph={icon} color={color} />
-              </View>
-              <Text
-                size="label"
-                font="strong"
-                color={color}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1}
-                className="tracking-[-0.4px]"
-              >
-                {t(labelKey)}
-              </Text>
-            </Pressable>
-          );
-        },
-      )}
+      <View className="absolute bottom-0 left-0 right-0 top-[18px] rounded-t-result bg-tab-bar" />
+      <View className="mt-[18px] flex-1 flex-row">{tabs.slice(0, 2)}</View>
+      <CprButton />
+      <View className="mt-[18px] flex-1 flex-row">{tabs.slice(2)}</View>
     </View>
   );
 }

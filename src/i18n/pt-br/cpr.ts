@@ -1,1 +1,147 @@
-export const cpr = {} as const;
+export const cpr = {
+  shortTitle: 'PCR',
+  title: 'Cronômetro de PCR',
+  start: 'Iniciar',
+  startSummary: 'Ciclos de 2\u00A0min e lembrete de adrenalina',
+  startHint: 'Um som toca ao iniciar. Se não ouvir, aumente o volume de mídia.',
+  minimize: 'Minimizar',
+  running: 'PCR em andamento',
+  runningAfterRosc: 'RCE · registro aberto',
+  cycle: {
+    number: 'CICLO {{cycleNumber}}',
+    untilCheck: 'para checar o ritmo',
+    checkRhythm: 'Cheque o ritmo',
+    sinceRosc: 'com pulso',
+  },
+  rosc: { title: 'RCE', caption: 'Pulso presente' },
+  rearrest: { title: 'Nova parada', caption: 'Retomar a RCP' },
+  metronome: 'Metrônomo 110/min',
+  note: {
+    open: 'Anotar',
+    title: 'Anotar no registro',
+    placeholder: 'Ritmo, via aérea, acesso, outra droga',
+  },
+  patient: {
+    title: 'Paciente e doses',
+    label: 'Paciente',
+    edit: '{{title}}. Paciente e doses',
+    chooseLater: 'Escolha agora ou depois de iniciar',
+    chooseForDoses: 'Escolha para ver as doses',
+    adult: 'Adulto',
+    child: 'Criança',
+    weight: 'Peso',
+    addWeight: 'Informar peso',
+    doses: 'Doses na parada',
+    dosesFootnote:
+      'FV ou TV sem pulso: adrenalina após o 2º choque. Assistolia ou AESP: adrenalina o quanto antes, sem choque nem amiodarona.',
+    adrenaline: 'Adrenalina {{dose}}',
+    dilution: 'Dilua 1\u00A0mL de 1\u00A0mg/mL em 9\u00A0mL de SF.',
+  },
+  events: {
+    title: 'Linha do tempo',
+    recent: 'Últimos eventos',
+    showAll: 'Ver linha do tempo',
+    undo: 'Desfazer {{label}}',
+  },
+  causes: {
+    title: '5 Hs e 5 Ts',
+    heading: 'Causas reversíveis',
+    hs: ['Hipovolemia', 'Hipóxia', 'H⁺ (acidose)', 'Hipo ou hipercalemia', 'Hipotermia'],
+    ts: [
+      'Tensão no tórax (pneumotórax)',
+      'Tamponamento cardíaco',
+      'Toxinas',
+      'Trombose pulmonar',
+      'Trombose coronária',
+    ],
+    childNote: 'Em crianças, descarte também hipoglicemia.',
+  },
+  quality: {
+    adult: {
+      title: 'RCP no adulto',
+      rows: [
+        {
+          label: 'Compressões',
+          caption: '5 a 6\u00A0cm de profundidade',
+          valueText: '100–120',
+          unit: 'por minuto',
+        },
+        {
+          label: 'Sem via aérea avançada',
+          caption: 'Compressões e ventilações',
+          valueText: '30:2',
+        },
+        {
+          label: 'Com via aérea avançada',
+          caption: 'Uma ventilação a cada',
+          valueText: '6\u00A0s',
+        },
+      ],
+    },
+    child: {
+      title: 'RCP na criança',
+      rows: [
+        {
+          label: 'Compressões',
+          caption: 'Ao menos ⅓ do tórax',
+          valueText: '100–120',
+          unit: 'por minuto',
+        },
+        {
+          label: 'Sem via aérea avançada',
+          caption: '30:2 com um só socorrista',
+          valueText: '15:2',
+        },
+        {
+          label: 'Com via aérea avançada',
+          caption: 'Uma ventilação a cada',
+          valueText: '2–3\u00A0s',
+        },
+      ],
+    },
+  },
+  end: {
+    open: 'Encerrar e salvar registro',
+    title: 'Encerrar a PCR?',
+    message: 'O cronômetro e os alertas param, e o registro vai para Salvos.',
+    confirm: 'Encerrar e salvar',
+    cancel: 'Continuar a PCR',
+    saved: 'Registro salvo',
+  },
+  log: {
+    duration: 'Duração',
+    untilLastEvent: 'Até o último evento',
+    period: '{{date}}, das {{startTime}} às {{endTime}}',
+    summary: 'Resumo',
+    deleteTitle: 'Excluir este registro de PCR?',
+  },
+  idle: {
+    title: 'É outro paciente?',
+    message:
+      'Nada foi registrado nesta PCR há 30 minutos ou mais. “Nova PCR” salva este registro e começa outro do zero.',
+    shortMessage: 'Salve este registro e comece outro.',
+    confirm: 'Nova PCR',
+    cancel: 'Continuar esta PCR',
+  },
+  writeFailed: {
+    title: 'Registro ainda não gravado',
+    running: 'Tentando de novo. Não feche o app.',
+    ended: 'Tentando de novo. Libere espaço no aparelho ou copie o registro antes de fechar o app.',
+    copy: 'Copiar registro',
+  },
+  notifications: {
+    title: 'Sem alertas fora do app',
+    explanation: 'Com a tela bloqueada ou em outro app, os alertas só chegam por notificação.',
+    allow: 'Permitir notificações',
+    openSettings: 'Abrir configurações',
+    tapForSettings: 'Toque para ativar as notificações.',
+    scheduleFailed: 'O agendamento falhou. Fique no app.',
+  },
+  exactAlarms: {
+    title: 'Alertas de PCR pontuais',
+    subtitle: 'Permita o Ábaco em “Alarmes e lembretes”, ou o Android pode atrasá-los fora do app.',
+  },
+  channels: { cycle: 'PCR: fim do ciclo', adrenaline: 'PCR: adrenalina' },
+  settingsFailed: 'Não foi possível abrir as configurações do aparelho.',
+  soundFailed: 'Não foi possível tocar o som.',
+} as const;

@@ -1,0 +1,108 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { openNoteEditor } from '@/features/note/note-request';
+import { Button } from '@/ui/button';
+import { Chip, ChipRow } from '@/ui/chip';
+import { ConfirmDialog } from '@/ui/confirm-dialog';
+import { BottomBar, Screen, ScreenScrollView } from '@/ui/screen';
+import { useIsShortScreen } from '@/ui/use-is-short-screen';
+
+import { AdrenalineCard } from './adrenaline-card';
+import { CycleRing } from './cycle-ring';
+import { EventButtons } from './event-buttons';
+import { IdleOffer } from './idle-offer';
+import { NotificationNotice, WriteFailureNotices } from './notices';
+import { DilutionBanner, PatientRow } from './patient-controls';
+import { RecentEvents } from './recent-events';
+import { RunningHeader } from './running-header';
+import { useCodeSession, useCodeState, usePatient } from './session-context';
+
+/** Asks for what the doses still need. Afterwards the patient changes only through the header. */
+function PatientPrompt(): ReactNode {
+  const { t } = useTranslation('cpr');
+  const { group, weightKg } = usePatient();
+  if (weightKg !== null) return <DilutionBanner weightKg={weightKg} />;
+  return group !== 'adult' && <PatientRow hint={t('patient.chooseForDoses')} />;
+}
+
+function AidChips(): ReactNode {
+  const { t } = useTranslation('cpr');
+  const session = useCodeSession();
+  const isMetronomeOn = useCodeState((state) => state.isMetronomeOn);
+
+  function startNote(): void {
+    openNoteEditor({
+      title: t('note.title'),
+      placeholder: t('note.placeholder'),
+      async saveNote(note) {
+        if (note) session.logEvent('note', note);
+      },
+    });
+  }
+
+  return (
+    <ChipRow>
+      <Chip
+        role="switch"
+        label={t('metronome')}
+        isSelected={isMetronomeOn}
+        onPress={session.toggleMetronome}
+      />
+      <Chip label={t('causes.title')} onPress={() => router.navigate('/cpr/causes')} />
+      <Chip label={t('note.open')} onPress={startNote} />
+    </ChipRow>
+  );
+}
+
+function EndBar({ onEnd }: { onEnd: () => void }): ReactNode {
+  const { t } = useTranslation('cpr');
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <BottomBar>
+      <Button
+        label={t('end.open')}
+        variant="outline"
+        onPress={() => setIsConfirming(true)}
+        className="flex-1"
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          title={t('end.title')}
+          message={t('end.message')}
+          confirmLabel={t('end.confirm')}
+          cancelLabel={t('end.cancel')}
+          onConfirm={onEnd}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </BottomBar>
+  );
+}
+
+/** The event buttons are pinned, so that no banner moves them under a finger. */
+export function RunningScreen({ onEnd }: { onEnd: () => void }): ReactNode {
+  const isCompact = useIsShortScreen();
+  return (
+    <Screen footer={<EndBar onEnd={onEnd} />}>
+      <RunningHeader />
+      <ScreenScrollView contentContainerClassName="gap-2 px-margin pb-1">
+        <View className={`items-center gap-2.5 ${isCompact ? 'flex-row' : ''}`}>
+          <CycleRing isCompact={isCompact} />
+          <AdrenalineCard isCompact={isCompact} />
+        </View>
+        <IdleOffer />
+        <WriteFailureNotices />
+        <PatientPrompt />
+        <NotificationNotice />
+        <RecentEvents />
+      </ScreenScrollView>
+      <View className="gap-2 px-margin py-2">
+        <EventButtons />
+        <AidChips />
+      </View>
+    </Screen>
+  );
+}

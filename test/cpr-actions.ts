@@ -1,0 +1,56 @@
+import { act, screen, within } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { pressButton } from './actions';
+import { createFakeServices } from './fake-services';
+import { flushUpdates, renderApp } from './render-app';
+
+const appStateListeners = new Set<(appState: string) => void>();
+
+beforeEach(() => {
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => void appStateListeners.delete(listener) };
+  });
+});
+
+export async function setAppState(appState: 'active' | 'inactive' | 'background') {
+  act(() => appStateListeners.forEach((listener) => listener(appState)));
+  await flushUpdates();
+}
+
+/** Opens the timer, not yet started, and returns the app's services. */
+export async function renderTimer(permission = 'granted') {
+  const services = await createFakeServices();
+  services.notifications.permission = permission;
+  return renderApp('/cpr', services);
+}
+
+export async function renderRunningCode(permission = 'granted') {
+  const services = await renderTimer(permission);
+  await pressButton('Iniciar');
+  return services;
+}
+
+/** Moves the injected clock by durationSeconds, then lets the timer tick once. */
+export async function advanceClock(services, durationSeconds: number) {
+  services.clock.nowMs += durationSeconds * 1000;
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+}
+
+export async function endCode() {
+  await pressButton('Encerrar e salvar registro');
+  await pressButton('Encerrar e salvar');
+}
+
+export function getRecentEvents() {
+  return within(screen.getByLabelText('Últimos eventos'));
+}
+
+/** Reads each stored log's events as "type@seconds", oldest log first. */
+export async function readStoredEvents({ connection }) {
+  const rows = await connection.getAllAsync('SELECT events FROM code_logs ORDER BY started_at');
+  return rows.map(({ events }) =>
+    JSON.parse(events).map(({ type, elapsedMs }) => `${type}@${elapsedMs / 1000}`),
+  );
+}
