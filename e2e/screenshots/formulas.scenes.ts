@@ -23,26 +23,27 @@ test('formulas: kidney function', async ({ page }) => {
   await captureScreen(page, 'formulas-renal-1-invalid');
   await getButton(page, /^Usar 50/).click();
   await captureSteps(page, 'formulas-renal-2-si-steps');
+  await captureScreen(page, 'formulas-renal-3-bands', page.getByText('Interpretação'));
   await openApp(page, '/tool/cockcroft-gault');
   await selectOption(page, 'Masculino');
   await fillFields(page, { Idade: '55', Creatinina: '1,2', Peso: '118', Altura: '172' });
-  await captureScreen(page, 'formulas-renal-3-obesity', page.getByText(/Pelo peso ajustado/));
+  await captureScreen(page, 'formulas-renal-4-obesity', page.getByText(/Pelo peso ajustado/));
 });
 
 test('formulas: gestational age', async ({ page }) => {
   const timelineHeading = page.getByText('Linha do tempo');
   await openApp(page, '/tool/gestational-age');
-  await fillFields(page, { 'Data da DUM': '10/03/2025' });
+  await fillFields(page, { DUM: '10/03/2025' });
   await captureScreen(page, 'formulas-gestation-1-past');
-  await fillFields(page, { 'Calcular em': '20/08/2025' });
+  await fillFields(page, { 'IG em': '20/08/2025' });
   await captureScreen(page, 'formulas-gestation-2-timeline', timelineHeading);
-  await fillFields(page, { 'Calcular em': '31/12/2025' });
+  await fillFields(page, { 'IG em': '31/12/2025' });
   await captureScreen(page, 'formulas-gestation-3-post-term', timelineHeading);
   await selectOption(page, 'DUM e USG');
   await fillFields(page, {
-    'Data do exame': '20/05/2025',
-    'Semanas no exame': '8',
-    'Dias no exame': '3',
+    'USG em': '20/05/2025',
+    'Semanas no USG': '8',
+    'Dias no USG': '3',
   });
   await captureScreen(page, 'formulas-gestation-4-both', page.getByRole('radiogroup'));
   await captureScreen(

@@ -5,20 +5,12 @@ interface KdigoBand extends RangeBand {
 }
 
 const CATEGORIES = [
-  {
-    category: 'G5',
-    min: 0,
-    rangeText: '< 15',
-    name: 'Falência renal',
-    shortName: 'Falência',
-    severity: 'critical',
-  },
+  { category: 'G5', min: 0, rangeText: '< 15', name: 'Falência renal', severity: 'critical' },
   {
     category: 'G4',
     min: 15,
     rangeText: '15 a 29',
     name: 'Gravemente diminuída',
-    shortName: 'Grave',
     severity: 'critical',
   },
   {
@@ -26,7 +18,6 @@ const CATEGORIES = [
     min: 30,
     rangeText: '30 a 44',
     name: 'Moderada a gravemente diminuída',
-    shortName: 'Moderada a grave',
     severity: 'warning',
   },
   {
@@ -34,7 +25,6 @@ const CATEGORIES = [
     min: 45,
     rangeText: '45 a 59',
     name: 'Leve a moderadamente diminuída',
-    shortName: 'Leve a moderada',
     severity: 'warning',
   },
   {
@@ -42,21 +32,13 @@ const CATEGORIES = [
     min: 60,
     rangeText: '60 a 89',
     name: 'Levemente diminuída',
-    shortName: 'Leve',
     severity: 'normal',
   },
-  {
-    category: 'G1',
-    min: 90,
-    rangeText: '≥ 90',
-    name: 'Normal ou alta',
-    shortName: 'Normal',
-    severity: 'normal',
-  },
+  { category: 'G1', min: 90, rangeText: '≥ 90', name: 'Normal ou alta', severity: 'normal' },
 ] as const;
 
-export const KDIGO_BANDS: readonly KdigoBand[] = CATEGORIES.map(({ name, shortName, ...band }) => ({
+export const KDIGO_BANDS: readonly KdigoBand[] = CATEGORIES.map(({ name, ...band }) => ({
   ...band,
   label: `${band.category} · ${name}`,
-  shortLabel: `${band.category} · ${shortName}`,
+  shortLabel: `KDIGO ${band.category}`,
 }));

@@ -13,10 +13,11 @@ import { HexaxialDiagram } from './hexaxial-diagram';
 export function AxisOutput(): ReactNode {
   const { t } = useTranslation('formulas');
   const { outcome } = useEvaluation(cardiacAxisDefinition);
+  const result = outcome.status === 'complete' ? outcome.result : undefined;
   return (
     <Card className="gap-2.5 p-4">
       <CardHeading icon={Compass} title={t('axis.title')} />
-      <HexaxialDiagram range={outcome.status === 'complete' ? outcome.result.output : undefined} />
+      <HexaxialDiagram range={result?.output} severity={result?.classification?.band.severity} />
       <Text size="caption" color="muted">
         {t('axis.caption')}
       </Text>

@@ -3,7 +3,9 @@ import { arc } from 'd3-shape';
 import type { AxisRange } from '@/domain/tools/cardiac-axis/calculation';
 
 /** In drawing units, around an origin at the centre of the diagram. */
-export const DIAL_RADIUS = 108;
+export const DIAL_RADIUS = 104;
+/** From the middle of a line of text down to its baseline. */
+export const BASELINE_OFFSET = 4;
 
 function convertToRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;

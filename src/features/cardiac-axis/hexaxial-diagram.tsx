@@ -3,29 +3,36 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
 
+import type { Severity } from '@/domain/tool/bands';
 import type { AxisRange } from '@/domain/tools/cardiac-axis/calculation';
 import { formatAxisRange } from '@/domain/tools/cardiac-axis/strings';
 import { useColors } from '@/ui/theme';
 
 import { buildSectorPath, DIAL_RADIUS } from './geometry';
 import { HexaxialDial } from './hexaxial-dial';
+import { SectorLabels } from './sector-labels';
 
 const WIDTH = 316;
 const HEIGHT = 292;
 /** Points at 0°. */
 const ARROW_PATH = `M0 -2H${DIAL_RADIUS - 18}v-6L${DIAL_RADIUS - 1} 0l-17 8v-6H0z`;
 
+interface HexaxialDiagramProps {
+  range?: AxisRange;
+  severity?: Severity;
+}
+
 /** An arrow for an exact axis, or a wedge for a range. */
-function AxisMarker({ range }: { range: AxisRange }): ReactNode {
-  const { primary } = useColors();
+function AxisMarker({ range, severity }: Required<HexaxialDiagramProps>): ReactNode {
+  const colors = useColors();
   const [startDegrees, endDegrees] = range;
   if (startDegrees === endDegrees) {
     return (
       <Path
         d={ARROW_PATH}
         transform={`rotate(${startDegrees})`}
-        fill={primary}
-        stroke={primary}
+        fill={colors.primary}
+        stroke={colors.primary}
         strokeLinejoin="round"
       />
     );
@@ -33,16 +40,16 @@ function AxisMarker({ range }: { range: AxisRange }): ReactNode {
   return (
     <Path
       d={buildSectorPath(range, 0, DIAL_RADIUS - 1)}
-      fill={primary}
-      fillOpacity={0.3}
-      stroke={primary}
+      fill={colors[severity]}
+      fillOpacity={0.35}
+      stroke={colors.primary}
       strokeWidth={2.5}
       strokeLinejoin="round"
     />
   );
 }
 
-export function HexaxialDiagram({ range }: { range: AxisRange | undefined }): ReactNode {
+export function HexaxialDiagram({ range, severity = 'neutral' }: HexaxialDiagramProps): ReactNode {
   const { t } = useTranslation('formulas');
   const colors = useColors();
   return (
@@ -57,7 +64,8 @@ export function HexaxialDiagram({ range }: { range: AxisRange | undefined }): Re
     >
       <Svg width="100%" height="100%" viewBox={`${-WIDTH / 2} ${-HEIGHT / 2} ${WIDTH} ${HEIGHT}`}>
         <HexaxialDial />
-        {range && <AxisMarker range={range} />}
+        {range && <AxisMarker range={range} severity={severity} />}
+        <SectorLabels range={range} />
         <Circle
           r={6}
           fill={range ? colors.primary : colors.controlBorder}

@@ -7,15 +7,13 @@ import { formatDegrees } from '@/domain/tools/cardiac-axis/strings';
 import { useColors } from '@/ui/theme';
 import { FONT_FAMILIES, TYPE_SCALE } from '@/ui/tokens';
 
-import { buildSectorPath, DIAL_RADIUS, getPoint } from './geometry';
+import { BASELINE_OFFSET, buildSectorPath, DIAL_RADIUS, getPoint } from './geometry';
 
 const RING_WIDTH = 5;
 const RING_GAP_DEGREES = 0.8;
 /** Labels are wider than tall, so they sit on an ellipse. */
-const LABEL_RADII = { x: DIAL_RADIUS + 29, y: DIAL_RADIUS + 23 };
+const LABEL_RADII = { x: DIAL_RADIUS + 34, y: DIAL_RADIUS + 26 };
 const LABEL_LINE_HEIGHT = 14;
-/** From the middle of a line of text down to its baseline. */
-const BASELINE_OFFSET = 4;
 
 interface SpokeProps {
   degrees: number;

@@ -5,7 +5,7 @@ import { renderApp } from '@test/render-app';
 
 async function renderPregnancy(referenceDigits) {
   await renderApp('/tool/gestational-age');
-  await fillFields({ 'Data da DUM': '10032025', 'Calcular em': referenceDigits });
+  await fillFields({ DUM: '10032025', 'IG em': referenceDigits });
 }
 
 test.each([

@@ -4,7 +4,8 @@ export const formulas = {
     emptyDiagram: 'Diagrama hexaxial, sem eixo marcado',
     diagram: 'Diagrama hexaxial. Eixo: {{axis}}',
     caption:
-      'O nome de cada derivação marca seu polo positivo. O QRS é mais alto na derivação mais próxima do eixo.',
+      'Cada derivação aparece no seu polo positivo. Quanto mais perto do eixo, mais alto o QRS.',
+    sectors: { normal: 'Normal', left: 'Esquerda', right: 'Direita', extreme: 'Extremo' },
     leads: { i: 'DI', ii: 'DII', iii: 'DIII', avr: 'aVR', avl: 'aVL', avf: 'aVF' },
   },
   pregnancy: {

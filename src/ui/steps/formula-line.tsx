@@ -70,7 +70,7 @@ function BoxRow({
   children?: ReactNode;
 }): ReactNode {
   return (
-    <View className={`flex-row flex-wrap items-center gap-x-1.5 gap-y-1 ${className}`}>
+    <View className={`flex-row flex-wrap items-center gap-x-1.5 gap-y-2 ${className}`}>
       {splitIntoRuns(boxes).map((run, index) => (
         <BoxRun key={index} boxes={run} {...appearance} />
       ))}
@@ -163,6 +163,7 @@ export function FormulaLine({
     <View
       accessible
       role="img"
+      className="py-0.5"
       aria-label={[describeBoxes(boxes, t), resultText].filter(Boolean).join(' ')}
     >
       <BoxRow boxes={boxes} color={result ? 'text' : 'muted'} size="body">

@@ -2,7 +2,7 @@ import type { ToolGuide } from '@/domain/tool/definition';
 
 export const ANION_GAP_STRINGS = {
   title: 'Ânion gap',
-  corrected: 'Corrigido pela albumina',
+  corrected: 'Corrigido (Figge)',
   uncorrected: 'Sem correção',
   checkReference: 'Confira a referência do laboratório',
   negativeGap:

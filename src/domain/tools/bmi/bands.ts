@@ -21,7 +21,7 @@ export const BMI_REFERENCES: Record<'adult' | 'elderly', BmiReference> = {
     ],
   },
   elderly: {
-    name: 'Idoso, Ministério da Saúde',
+    name: 'Idoso, SISVAN',
     normalRangeKgM2: [22.1, 26.9],
     bands: [
       { min: 0, label: 'Baixo peso', severity: 'warning', rangeText: '≤ 22,0' },

@@ -2,7 +2,7 @@ import type { ToolGuide } from '@/domain/tool/definition';
 
 export const BMI_GUIDE: ToolGuide = {
   interpretation:
-    'Em kg/m². Adultos seguem as faixas da OMS; a partir dos 60 anos, valem as do Ministério da Saúde.',
+    'Em kg/m². Adultos seguem as faixas da OMS; a partir dos 60 anos, valem as do SISVAN, do Ministério da Saúde.',
   whenToUse: [
     'Para rastrear baixo peso, sobrepeso e obesidade e acompanhar o estado nutricional de adultos e idosos.',
   ],

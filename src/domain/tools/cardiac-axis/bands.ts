@@ -11,6 +11,7 @@ export const AXIS_BANDS: readonly RangeBand[] = [
   {
     min: -90,
     label: 'Desvio para a esquerda',
+    shortLabel: 'Desvio à esquerda',
     severity: 'warning',
     rangeText: '−90° a −31°',
     description: 'Bloqueio divisional anterossuperior, infarto inferior ou sobrecarga de VE.',
@@ -20,6 +21,7 @@ export const AXIS_BANDS: readonly RangeBand[] = [
     min: 90,
     excludesMin: true,
     label: 'Desvio para a direita',
+    shortLabel: 'Desvio à direita',
     severity: 'warning',
     rangeText: '+91° a +180°',
     description: 'Sobrecarga de VD, TEP, infarto lateral ou bloqueio divisional posteroinferior.',

@@ -5,7 +5,7 @@ import { cockcroftGaultDefinition } from './definition';
 export const cockcroftGaultTool: Tool = {
   id: 'cockcroft-gault',
   title: 'Cockcroft-Gault',
-  subtitle: 'Clearance de creatinina para doses',
+  subtitle: 'Clearance de creatinina',
   shortTitle: 'Cockcroft',
   shortSubtitle: 'Clearance',
   categories: ['renal', 'lab'],

@@ -10,12 +10,11 @@ import type { Sex } from '@/domain/tool/common-inputs';
 import type { FormulaStep } from '@/domain/tool/steps';
 
 import type { DosingWeights } from './dosing-weights';
-import { CLEARANCE_STRINGS } from './strings';
 
 export function buildClearanceStep(patient: RenalPatient, weightKg: number): FormulaStep {
   return {
     kind: 'formula',
-    title: CLEARANCE_STRINGS.title,
+    title: 'Clearance de creatinina',
     explanation: 'Cr é a creatinina sérica, em mg/dL. F vale 0,85 na mulher e 1 no homem.',
     formula: '(140 - ageYears) * weightKg / (72 * creatinineMgDl) * sexFactor',
     terms: {

@@ -8,7 +8,7 @@ export const WEIGHT_BASIS_LABELS = {
 };
 
 export const CLEARANCE_STRINGS = {
-  title: 'Clearance de creatinina',
+  title: 'Clearance',
   weightGroupTitle: 'Conforme o peso usado',
   usualBasis: 'Usual',
   describeWeightRule: (bmiText: string): string =>

@@ -5,7 +5,7 @@ import { correctedSodiumDefinition } from './definition';
 export const correctedSodiumTool: Tool = {
   id: 'corrected-sodium',
   title: 'Sódio corrigido',
-  subtitle: 'Na hiperglicemia, por Katz e Hillier',
+  subtitle: 'Pela glicose: Katz e Hillier',
   shortTitle: 'Sódio',
   shortSubtitle: 'Corrigido',
   categories: ['lab', 'emergency'],

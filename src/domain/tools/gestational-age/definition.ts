@@ -103,6 +103,5 @@ export const gestationalAgeDefinition: ToolDefinition<typeof gestationInputs, Pr
     referenceDate: '20/08/2025',
   },
   checkValues,
-  buildPreview: () => ({ captions: { referenceDate: GESTATION_STRINGS.defaultsToToday } }),
   buildResult,
 };

@@ -7,7 +7,6 @@ export const SOURCE_LABELS = { lmp: 'Pela DUM', ultrasound: 'Pelo ultrassom' };
 
 export const GESTATION_STRINGS = {
   title: 'Idade gestacional',
-  defaultsToToday: 'Vazio: hoje',
   scanBeforeLmp: 'O exame deve ser posterior à DUM.',
   postTerm:
     'São 42 semanas ou mais. Confira as datas: se estiverem certas, a gestação é pós-termo.',

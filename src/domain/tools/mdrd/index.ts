@@ -5,7 +5,7 @@ import { mdrdDefinition } from './definition';
 export const mdrdTool: Tool = {
   id: 'mdrd',
   title: 'MDRD',
-  subtitle: 'Filtração glomerular, equação de 2006',
+  subtitle: 'TFG pela equação de 4 variáveis',
   shortTitle: 'MDRD',
   shortSubtitle: 'Função renal',
   categories: ['renal', 'lab'],
