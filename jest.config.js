@@ -34,6 +34,7 @@ function createScreenProject(platform) {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
     testMatch: ['<rootDir>/{src,dev}/**/*.test.tsx'],
+    testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test\\.tsx$'] : [],
     globalSetup: '<rootDir>/test/compile-native-css.js',
     setupFilesAfterEnv: [
       '<rootDir>/test/set-up-screens.ts',

@@ -74,3 +74,12 @@ test('the result card keeps its height across its states', async ({ page }) => {
 
   expect(heights.size).toBe(1);
 });
+
+test('the warning button on the result card scrolls to the warning', async ({ page }) => {
+  await openApp(page, '/tool/ldl');
+  await fillFields(page, { 'Colesterol total': '180', HDL: '40', Triglicérides: '300' });
+
+  await getButton(page, 'Ver 1 aviso').click();
+
+  await expect(page.getByText('Os métodos discordam da faixa')).toBeInViewport({ ratio: 1 });
+});

@@ -91,7 +91,6 @@ export function FluidTimeline({ plan }: { plan: FluidPlan }): ReactNode {
                     font="strong"
                     color={kind === 'firstPhase' ? 'onPrimary' : 'text'}
                     numberOfLines={1}
-                    adjustsFontSizeToFit
                   >
                     {formatQuantity(mlPerHour * durationHours, 'mL')}
                   </Text>

@@ -10,12 +10,15 @@ import { Card } from '@/ui/card';
 import { Icon, IconTile } from '@/ui/icon';
 import { ScalePressable } from '@/ui/scale-pressable';
 import { Text } from '@/ui/text';
+import { useFontScale } from '@/ui/use-font-scale';
 
 export function FavouritesGrid(): ReactNode {
   const { t } = useTranslation('home');
   const entries = usePreferences(({ favouriteIds }) => favouriteIds).flatMap(
     (id) => findEntry(id) ?? [],
   );
+
+  const widthClass = useFontScale() > 1 ? 'w-full' : 'w-1/2';
 
   if (entries.length === 0) {
     return (
@@ -30,19 +33,18 @@ export function FavouritesGrid(): ReactNode {
   return (
     <View role="group" aria-label={t('favourites')} className="-m-1 flex-row flex-wrap">
       {entries.map((entry) => (
-        <ScalePressable key={entry.id} onPress={() => openEntry(entry)} className="w-1/2 p-1">
+        <ScalePressable
+          key={entry.id}
+          onPress={() => openEntry(entry)}
+          className={`p-1 ${widthClass}`}
+        >
           <Card className="min-h-16 grow flex-row items-center gap-2 py-2 pl-2.5 pr-1">
             <IconTile glyph={entry.icon} />
             <View className="flex-1">
-              <Text
-                font="strong"
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                className="tracking-[-0.2px]"
-              >
+              <Text font="strong" numberOfLines={1} className="tracking-[-0.2px]">
                 {entry.shortTitle}
               </Text>
-              <Text size="caption" color="muted" numberOfLines={1} adjustsFontSizeToFit>
+              <Text size="caption" color="muted" numberOfLines={1}>
                 {entry.shortSubtitle}
               </Text>
             </View>

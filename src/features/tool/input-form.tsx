@@ -1,5 +1,4 @@
-import { type ComponentType, Fragment, memo, type ReactNode, use, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { type ComponentType, Fragment, memo, type ReactNode } from 'react';
 
 import { CardList } from '@/ui/card';
 import { useHasPainted } from '@/ui/use-has-painted';
@@ -10,7 +9,7 @@ import { ChoiceField } from './fields/choice-field';
 import { KeypadField } from './fields/keypad-field';
 import { SectionHeading } from './fields/section-heading';
 import { groupIntoBlocks, type KeyedInput } from './form-blocks';
-import { ScrollIntoViewContext } from './form-scroll-view';
+import { ScrollTarget } from './scroll-target';
 import { useSessionState, useToolSession } from './session-context';
 import type { ToolViews } from './tool-views';
 
@@ -37,19 +36,10 @@ const Field = memo(function Field({
   CustomField,
   ...item
 }: KeyedInput & { CustomField?: ComponentType }) {
-  const viewRef = useRef<View>(null);
-  const scrollIntoView = use(ScrollIntoViewContext);
-  const [request] = useSessionState(({ scrollRequest }) => [
-    scrollRequest?.key === item.inputKey && scrollRequest,
-  ]);
-  useEffect(() => {
-    if (request) scrollIntoView(viewRef.current);
-  }, [request, scrollIntoView]);
-
   return (
-    <View ref={viewRef} collapsable={false}>
+    <ScrollTarget targetKey={item.inputKey}>
       {CustomField ? <CustomField /> : <StandardField {...item} />}
-    </View>
+    </ScrollTarget>
   );
 });
 

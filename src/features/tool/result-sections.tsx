@@ -1,13 +1,12 @@
 import { type ComponentType, memo, type ReactNode, useDeferredValue } from 'react';
 
-import type { Outcome, ToolResult } from '@/domain/tool/result';
-import { Banner } from '@/ui/banner';
+import { getSecondaryResults } from '@/domain/tool/notices';
 import { DetailCard } from '@/ui/detail-card';
 import { useHasPainted } from '@/ui/use-has-painted';
 
-import { bindAction } from './bind-action';
 import { GuideCards } from './guide-cards';
 import { InterpretationCard } from './interpretation-card';
+import { Notices } from './notices';
 import {
   DeferredEvaluationContext,
   useEvaluation,
@@ -15,20 +14,6 @@ import {
   useToolSession,
 } from './session-context';
 import { StepsCard } from './steps-card';
-
-function getSecondaryResults(outcome: Outcome): Pick<ToolResult, 'notices' | 'details'> {
-  if (outcome.status === 'complete') return outcome.result;
-  return outcome.status === 'notApplicable' ? outcome : {};
-}
-
-function Notices(): ReactNode {
-  const session = useToolSession();
-  const { outcome, preview } = useEvaluation(session.definition);
-  const notices = [...(preview.notices ?? []), ...(getSecondaryResults(outcome).notices ?? [])];
-  return notices.map(({ severity, text, action }) => (
-    <Banner key={text} severity={severity} text={text} action={bindAction(session, action)} />
-  ));
-}
 
 /** The standard cards of secondary results, for an Output view that adds to them. */
 export function ResultDetails(): ReactNode {

@@ -8,6 +8,7 @@ import { useIsShortScreen } from '@/ui/use-is-short-screen';
 
 import { bindAction } from './bind-action';
 import { describeCard } from './describe-card';
+import { WarningsButton } from './notices';
 import { useSessionState, useToolSession } from './session-context';
 
 /** Long enough for a screen reader to finish echoing the key that changed the result. */
@@ -52,5 +53,7 @@ export function ToolResultCard(): ReactNode {
       />
     );
   }
-  return <ResultCard {...card} title={title} isCompact={isCompact} />;
+  return (
+    <ResultCard {...card} title={title} accessory={<WarningsButton />} isCompact={isCompact} />
+  );
 }

@@ -224,3 +224,11 @@ test('a tool that throws shows the error screen with a way back', async () => {
   expect(screen.getByText('Algo deu errado')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Voltar' })).toBeVisible();
 });
+
+test('the result card flags a warning that may be off screen', async () => {
+  await renderApp('/tool/ldl');
+
+  await fillFields({ 'Colesterol total': '180', HDL: '40', Triglicérides: '300' });
+
+  expect(getResultCard().getByRole('button', { name: 'Ver 1 aviso' })).toBeVisible();
+});

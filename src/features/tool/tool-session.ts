@@ -61,7 +61,7 @@ export function createToolSession(
   ): Omit<SessionState, 'origin'> {
     const evaluation = evaluateTool(definition, form, activeKey);
     const expandedKey = findNextUnansweredKey(inputs, evaluation, changedKey, isCollapsible);
-    return { form, evaluation, activeKey, expandedKey };
+    return { form, evaluation, activeKey, expandedKey, scrollRequest: undefined };
   }
 
   const store = createStore<SessionState>(() => ({

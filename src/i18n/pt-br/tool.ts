@@ -14,6 +14,8 @@ export const tool = {
     missingCount_other: 'Faltam {{count}} itens',
     missingNames: 'Informe: {{names}}',
     invalid: 'Corrija: {{names}}',
+    showWarnings_one: 'Ver {{count}} aviso',
+    showWarnings_other: 'Ver {{count}} avisos',
     invalidBadge: 'Valor inválido',
   },
   field: {

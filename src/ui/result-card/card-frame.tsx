@@ -1,11 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { CardColors } from '@/domain/tool/result';
 import { useColors } from '@/ui/theme';
-import { MAX_FONT_SCALE, SHADOWS } from '@/ui/tokens';
+import { SHADOWS, TYPE_SCALE } from '@/ui/tokens';
+import { useFontScale } from '@/ui/use-font-scale';
 
 /** The heights of the text, which follows the font scale, and of the rest of the card. */
 const HEIGHTS = { full: { text: 82, fixed: 48 }, compact: { text: 36, fixed: 16 } };
@@ -19,6 +20,11 @@ export function useCardColors(overrides?: CardColors): CardColors {
       textMuted: colors.resultMuted,
     }
   );
+}
+
+/** Enlarged text wraps sooner, so the full card then has room for one more line. */
+export function useExtraLineCount(isCompact?: boolean): number {
+  return useFontScale() > 1 && !isCompact ? 1 : 0;
 }
 
 const Gradient = memo(function Gradient({
@@ -47,8 +53,9 @@ interface CardFrameProps {
 /** The result card's surface. Its height does not depend on its content. */
 export function CardFrame({ colors, isCompact, children }: CardFrameProps): ReactNode {
   const { t } = useTranslation('tool');
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const { text, fixed } = HEIGHTS[isCompact ? 'compact' : 'full'];
+  const extraLineHeight = useExtraLineCount(isCompact) * TYPE_SCALE.caption.lineHeight;
   const [startColor, endColor] = colors.gradient;
   const layoutClasses = isCompact
     ? 'flex-row items-center gap-2 rounded-field px-3.5'
@@ -59,7 +66,7 @@ export function CardFrame({ colors, isCompact, children }: CardFrameProps): Reac
       aria-label={t('card.label')}
       className={`overflow-hidden border border-result-border ${layoutClasses}`}
       style={{
-        height: text * fontScale + fixed,
+        height: (text + extraLineHeight) * fontScale + fixed,
         backgroundColor: endColor,
         boxShadow: SHADOWS.raised,
       }}

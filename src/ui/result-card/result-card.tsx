@@ -7,7 +7,7 @@ import { Button } from '@/ui/button';
 import { SeverityChip } from '@/ui/severity-chip';
 import { Text, type TextSize } from '@/ui/text';
 
-import { CardFrame, useCardColors } from './card-frame';
+import { CardFrame, useCardColors, useExtraLineCount } from './card-frame';
 import { CardScale, type Progress } from './card-scale';
 
 export interface ResultCardProps {
@@ -24,6 +24,8 @@ export interface ResultCardProps {
   scale?: BandScale;
   progress?: Progress;
   colors?: CardColors;
+  /** A small control at the end of the title line. */
+  accessory?: ReactNode;
   isCompact?: boolean;
 }
 
@@ -44,7 +46,7 @@ interface QuantityProps {
 function Quantity({ valueText, unit, size, colors }: QuantityProps): ReactNode {
   return (
     <View className="flex-row items-baseline gap-1.5">
-      <Text size={size} font="display" style={{ color: colors.text }}>
+      <Text size={size} font="display" maxFontSizeMultiplier={1} style={{ color: colors.text }}>
         {valueText}
       </Text>
       {unit ? (
@@ -70,7 +72,7 @@ function CardTitle({
       size="label"
       font="strong"
       numberOfLines={1}
-      className="tracking-[0.4px]"
+      className="shrink tracking-[0.4px]"
       style={{ color: colors.textMuted }}
     >
       {[title.toUpperCase(), subtitle].filter(Boolean).join(' · ')}
@@ -92,12 +94,12 @@ export function ResultCard(props: ResultCardProps): ReactNode {
     isCompact,
   } = props;
   const colors = useCardColors(props.colors);
-  const hasScale = Boolean(scale ?? progress);
+  const hasScale = Boolean(scale ?? progress) && !isCompact;
+  const summaryLineCount = (hasScale ? 1 : 2) + useExtraLineCount(isCompact);
   const summaryText = (
     <Text
       size="caption"
-      numberOfLines={hasScale && !isCompact ? 1 : 2}
-      adjustsFontSizeToFit
+      numberOfLines={summaryLineCount}
       className="shrink"
       style={{ color: colors.textMuted }}
     >
@@ -122,12 +124,16 @@ export function ResultCard(props: ResultCardProps): ReactNode {
           summaryText
         )}
         {valueText ? status : null}
+        {props.accessory}
       </CardFrame>
     );
   }
   return (
     <CardFrame colors={colors}>
-      <CardTitle title={title} subtitle={subtitle} colors={colors} />
+      <View className="z-10 -my-3 flex-row items-center justify-between gap-2 py-3">
+        <CardTitle title={title} subtitle={subtitle} colors={colors} />
+        {props.accessory}
+      </View>
       <View className="grow flex-row items-center gap-3">
         <Quantity
           valueText={valueText ?? '—'}
@@ -158,6 +164,7 @@ export function NotApplicableCard({
   isCompact,
 }: NotApplicableCardProps): ReactNode {
   const colors = useCardColors();
+  const reasonLineCount = (isCompact || action ? 2 : 4) + useExtraLineCount(isCompact);
   return (
     <CardFrame colors={colors} isCompact={isCompact}>
       {!isCompact && <CardTitle title={title} colors={colors} />}
@@ -166,8 +173,7 @@ export function NotApplicableCard({
           size={isCompact || action ? 'caption' : 'body'}
           font="strong"
           color="resultText"
-          numberOfLines={isCompact || action ? 2 : 4}
-          adjustsFontSizeToFit
+          numberOfLines={reasonLineCount}
         >
           {reason}
         </Text>
