@@ -45,8 +45,8 @@ export const DOSE_RULES = {
   defibrillationFirst: { perKg: [2, 2], unit: 'J', maxDose: ADULT_BIPHASIC_ENERGY_J },
   defibrillationSecond: { perKg: [4, 4], unit: 'J', maxDose: ADULT_BIPHASIC_ENERGY_J },
   defibrillationSubsequent: { perKg: [4, 10], unit: 'J', maxDose: ADULT_BIPHASIC_ENERGY_J },
-  cardioversionFirst: { perKg: [0.5, 1], unit: 'J' },
-  cardioversionSecond: { perKg: [2, 2], unit: 'J' },
+  cardioversionFirst: { perKg: [0.5, 1], unit: 'J', maxDose: ADULT_BIPHASIC_ENERGY_J },
+  cardioversionSecond: { perKg: [2, 2], unit: 'J', maxDose: ADULT_BIPHASIC_ENERGY_J },
 } as const satisfies Record<string, DoseRule>;
 
 export type DoseId = keyof typeof DOSE_RULES;

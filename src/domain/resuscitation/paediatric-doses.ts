@@ -4,6 +4,15 @@ import { removeFloatError } from '@/domain/numbers/rounding';
 
 import { DOSE_RULES, type DoseId, type DoseRule, type Range } from './dose-rules';
 
+interface Dose {
+  /** In the rule's unit, within its limits. */
+  amount: Range;
+  /** Null for a fluid or a shock. */
+  volumeMl: Range | null;
+  /** The limit that changed amount. */
+  appliedLimit: 'minimum' | 'maximum' | null;
+}
+
 /** The figures of a dose that hold for any weight. */
 export interface DoseRuleDescription {
   /** "0,01 mg/kg" or "4–10 J/kg". */
@@ -15,39 +24,53 @@ export interface DoseRuleDescription {
 }
 
 export interface DoseDescription extends DoseRuleDescription {
-  /** The per-kg dose times the weight, before the limits. */
-  unlimitedDoseText: string;
   /** "0,105 mg" or "42–105 J", within the limits. */
   doseText: string;
   /** "1,05 mL". Show it only together with concentrationText. Null for a fluid or a shock. */
   volumeText: string | null;
-  /** The limit that changed the dose. */
-  appliedLimit: 'minimum' | 'maximum' | null;
+  appliedLimit: Dose['appliedLimit'];
 }
 
 function mapRange([min, max]: Range, mapValue: (value: number) => number): Range {
-  return [removeFloatError(mapValue(min)), removeFloatError(mapValue(max))];
+  return [mapValue(min), mapValue(max)];
 }
 
-/** Joules are whole. Any other figure keeps three significant digits, up to three decimals. */
-function getDecimals(value: number, unitLabel: string): number {
+/** Joules are whole. Any other figure has three decimals under 1, two under 10, and then one. */
+export function getDoseDecimals(value: number, unitLabel: string): number {
   if (unitLabel === 'J') return 0;
   if (value < 1) return 3;
   return value < 10 ? 2 : 1;
 }
 
-function formatRange(range: Range, unitLabel: string): string {
-  const limitTexts = range.map((value) => formatTrimmed(value, getDecimals(value, unitLabel)));
-  return appendUnit([...new Set(limitTexts)].join('–'), unitLabel);
+function formatRange([min, max]: Range, unitLabel: string): string {
+  const minText = formatTrimmed(min, getDoseDecimals(min, unitLabel));
+  const maxText = min === max ? minText : formatTrimmed(max, getDoseDecimals(max, unitLabel));
+  return appendUnit(minText === maxText ? minText : `${minText}–${maxText}`, unitLabel);
 }
 
 function formatFigure(value: number | undefined, unitLabel: string): string | null {
   return value === undefined ? null : formatRange([value, value], unitLabel);
 }
 
-function findAppliedLimit(unlimitedDose: Range, dose: Range): DoseDescription['appliedLimit'] {
-  if (dose[1] < unlimitedDose[1]) return 'maximum';
-  return dose[0] > unlimitedDose[0] ? 'minimum' : null;
+function findAppliedLimit(unlimitedAmount: Range, amount: Range): Dose['appliedLimit'] {
+  if (amount[1] < unlimitedAmount[1]) return 'maximum';
+  return amount[0] > unlimitedAmount[0] ? 'minimum' : null;
+}
+
+/** Multiplies doseId's per-kg dose by weightKg, then applies its limits. Nothing is rounded. */
+export function calculateDose(doseId: DoseId, weightKg: number): Dose {
+  if (!Number.isFinite(weightKg) || weightKg <= 0) {
+    throw new RangeError(`weightKg must be a positive number, received ${weightKg}`);
+  }
+  const rule: DoseRule = DOSE_RULES[doseId];
+  const { perKg, concentrationPerMl, minDose = 0, maxDose = Infinity } = rule;
+  const unlimitedAmount = mapRange(perKg, (dosePerKg) => removeFloatError(dosePerKg * weightKg));
+  const amount = mapRange(unlimitedAmount, (dose) => clampValue(dose, minDose, maxDose));
+  return {
+    amount,
+    volumeMl: concentrationPerMl ? mapRange(amount, (dose) => dose / concentrationPerMl) : null,
+    appliedLimit: findAppliedLimit(unlimitedAmount, amount),
+  };
 }
 
 /** Describes doseId for a child whose weight is unknown. */
@@ -60,23 +83,13 @@ export function describeDoseRule(doseId: DoseId): DoseRuleDescription {
   };
 }
 
-/** Multiplies doseId's per-kg dose by weightKg, applies its limits and rounds for display. */
+/** Describes doseId for a child of weightKg, rounded for display. */
 export function describeDose(doseId: DoseId, weightKg: number): DoseDescription {
-  if (!Number.isFinite(weightKg) || weightKg <= 0) {
-    throw new RangeError(`weightKg must be a positive number, received ${weightKg}`);
-  }
-  const rule: DoseRule = DOSE_RULES[doseId];
-  const { perKg, unit, concentrationPerMl, minDose = 0, maxDose = Infinity } = rule;
-  const unlimitedDose = mapRange(perKg, (dosePerKg) => dosePerKg * weightKg);
-  const dose = mapRange(unlimitedDose, (amount) => clampValue(amount, minDose, maxDose));
-  const volumeMl = concentrationPerMl
-    ? mapRange(dose, (amount) => amount / concentrationPerMl)
-    : null;
+  const { amount, volumeMl, appliedLimit } = calculateDose(doseId, weightKg);
   return {
     ...describeDoseRule(doseId),
-    unlimitedDoseText: formatRange(unlimitedDose, unit),
-    doseText: formatRange(dose, unit),
+    doseText: formatRange(amount, DOSE_RULES[doseId].unit),
     volumeText: volumeMl && formatRange(volumeMl, 'mL'),
-    appliedLimit: findAppliedLimit(unlimitedDose, dose),
+    appliedLimit,
   };
 }
