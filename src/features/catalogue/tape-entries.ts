@@ -1,3 +1,10 @@
+import Ruler from 'lucide-react-native/icons/ruler';
+
+import { lengthTapeTool } from '@/domain/tools/length-tape';
+import { lengthTapeViews } from '@/features/length-tape/length-tape-views';
+
 import type { CatalogueEntry } from './catalogue-entry';
 
-export const TAPE_ENTRIES: readonly CatalogueEntry[] = [];
+export const TAPE_ENTRIES: readonly CatalogueEntry[] = [
+  { ...lengthTapeTool, icon: Ruler, getViews: () => lengthTapeViews },
+];
