@@ -1,1 +1,61 @@
-export const vitals = {} as const;
+export const vitals = {
+  sign: 'Sinal vital',
+  window: 'Tempo de contagem',
+  seconds: '{{seconds}} segundos',
+  wakefulness: 'Estado da criança',
+  awake: 'Em vigília',
+  asleep: 'Dormindo',
+  chooseAge: 'Escolha a idade para ver a faixa normal',
+  normalRange: '{{ageGroup}}: normal de {{min}} a {{max}}\u00A0{{unit}}',
+  tapToStart: 'Toque aqui para iniciar',
+  start: 'Iniciar',
+  stop: 'Parar',
+  reset: 'Nova contagem',
+  report: '{{signName}}: {{rateText}} ({{beatsText}} em {{windowSeconds}} s)',
+  heart: {
+    name: 'Frequência cardíaca',
+    abbreviation: 'FC',
+    unit: 'bpm',
+    instruction: 'Toque a cada batimento',
+    hint: 'Se o pulso for irregular, conte por 60\u00A0s.',
+    beats_one: '{{count}} batimento',
+    beats_other: '{{count}} batimentos',
+  },
+  breathing: {
+    name: 'Frequência respiratória',
+    abbreviation: 'FR',
+    unit: 'irpm',
+    instruction: 'Toque a cada inspiração',
+    hint: 'Em bebês, conte sempre por 60\u00A0s.',
+    beats_one: '{{count}} incursão',
+    beats_other: '{{count}} incursões',
+  },
+  ageGroups: {
+    neonate: 'Recém-nascido',
+    infant: '1 a 11 meses',
+    toddler: '1 a 2 anos',
+    preschool: '3 a 5 anos',
+    schoolAge: '6 a 11 anos',
+    adolescent: '12 a 15 anos',
+    adult: 'Adulto (16+)',
+  },
+  outcomes: {
+    finished: {
+      title: '{{tapCount}} × 60 ÷ {{windowSeconds}} =\u00A0{{rateText}}',
+      message: 'Você contou {{beatsText}} em {{windowSeconds}}\u00A0s.',
+    },
+    empty: {
+      title: 'Nenhum toque em {{windowSeconds}}\u00A0s',
+      message: 'Não há frequência a calcular. Reavalie o paciente e conte de novo.',
+    },
+    stopped: {
+      title: 'Contagem incompleta',
+      message:
+        'Você parou antes dos {{windowSeconds}}\u00A0s. Conte de novo, até o fim, para ver a frequência.',
+    },
+    interrupted: {
+      title: 'Contagem interrompida',
+      message: 'Parte do tempo ficou sem contagem. Conte de novo, sem sair desta tela.',
+    },
+  },
+} as const;
