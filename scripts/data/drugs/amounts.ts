@@ -1,0 +1,50 @@
+import type { Presentation } from '@/domain/lookups/drug-rows';
+import { groupBy } from '@/domain/lookups/group-by';
+
+import { isInjectable } from './dose-forms';
+import { findMostFrequent } from '../lookups/frequency';
+
+const MILLIGRAMS_PER_UNIT: Record<string, number> = { mcg: 0.001, g: 1000 };
+/** A mass, alone or in some millilitres or grams of product. */
+const MASS = /([\d.,]+) (mcg|mg|g)\b(?:\/(?:([\d.,]+) )?(mL|g)\b)?/g;
+/** Hides the rounding error of a conversion. */
+const SIGNIFICANT_DIGITS = 10;
+
+function parseAmount(number: string, unit = ''): number {
+  return Number(number.replaceAll('.', '').replace(',', '.')) * (MILLIGRAMS_PER_UNIT[unit] ?? 1);
+}
+
+/** Orders "500 mg" before "1 g", and "20 mg + 5 mg" before "20 mg + 10 mg". */
+export function compareAmounts(first: string, second: string): number {
+  const [firstAmounts = [], secondAmounts = []] = [first, second].map((text) =>
+    [...text.matchAll(/([\d.,]+) ?(\w*)/g)].map(([, number = '', unit]) =>
+      parseAmount(number, unit),
+    ),
+  );
+  const differences = firstAmounts.map((amount, index) => amount - (secondAmounts[index] ?? 0));
+  return differences.find(Boolean) ?? firstAmounts.length - secondAmounts.length;
+}
+
+/** The key is the same for "1 g" and "1.000 mg", and for "250 mg/5 mL" and "50 mg/mL". */
+function toStrengthKey({ form, strength }: Presentation): string {
+  return strength.replace(
+    MASS,
+    (text, mass: string, unit: string, size?: string, sizeUnit = '') => {
+      // Syringes of 20 mg/0,2 mL and of 40 mg/0,4 mL are different doses.
+      if (size && isInjectable(form)) return text;
+      const milligrams = parseAmount(mass, unit) / parseAmount(size ?? '1');
+      return `${milligrams.toPrecision(SIGNIFICANT_DIGITS)} mg/${sizeUnit}`;
+    },
+  );
+}
+
+/** Rewrites the equal strengths among items, all of one form, in their most frequent notation. */
+export function unifyStrengths<Item extends { presentation: Presentation }>(
+  items: readonly Item[],
+): Item[] {
+  const groups = groupBy(items, ({ presentation }) => toStrengthKey(presentation));
+  return [...groups.values()].flatMap((group) => {
+    const strength = findMostFrequent(group.map(({ presentation }) => presentation.strength));
+    return group.map((item) => ({ ...item, presentation: { ...item.presentation, strength } }));
+  });
+}

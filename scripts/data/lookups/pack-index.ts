@@ -1,0 +1,73 @@
+import { ALIAS_KINDS, type PackedIndex } from '@/data/lookups/lookup-tables';
+import { groupBy } from '@/domain/lookups/group-by';
+import { toCodeCell } from '@/domain/search/code-column';
+import { MAX_NAME_COUNT } from '@/domain/search/find-names';
+import { extractKeywords } from '@/domain/search/normalize-text';
+import { ROLE_COUNT, WORD_ROLES } from '@/domain/search/search-index';
+
+import { packDigits, packLists, packTexts } from './pack-columns';
+
+export interface IndexedName {
+  text: string;
+  /** Words that find the name without being part of it. */
+  context?: string;
+  /** Among inexact matches, a lower group comes first. */
+  group: number;
+}
+
+export interface IndexedAlias extends IndexedName {
+  kind: (typeof ALIAS_KINDS)[number];
+  rowIndex: number;
+}
+
+/** No query is long enough to equal a name with more words. */
+const MAX_WORD_COUNT = 50;
+
+interface Posting {
+  word: string;
+  nameIndex: number;
+  role: number;
+}
+
+function listPostings({ text, context = '' }: IndexedName, nameIndex: number): Posting[] {
+  const ownWords = extractKeywords(text);
+  const contextWords = extractKeywords(context).filter((word) => !ownWords.includes(word));
+  return [
+    ...ownWords.map((word, position) => {
+      return { word, nameIndex, role: position === 0 ? WORD_ROLES.first : WORD_ROLES.later };
+    }),
+    ...contextWords.map((word) => ({ word, nameIndex, role: WORD_ROLES.context })),
+  ];
+}
+
+function encodePostings(postings: readonly Posting[]): number[] {
+  return postings.map(
+    ({ nameIndex, role }, position) =>
+      (nameIndex - (postings[position - 1]?.nameIndex ?? 0)) * ROLE_COUNT + role,
+  );
+}
+
+export function packIndex(
+  rowNames: readonly IndexedName[],
+  aliases: readonly IndexedAlias[],
+  codes: readonly string[] = [],
+): PackedIndex {
+  const names = [...rowNames, ...aliases];
+  if (names.length > MAX_NAME_COUNT)
+    throw new RangeError(`An index holds ${MAX_NAME_COUNT} names, received ${names.length}`);
+  const postingsByWord = groupBy(names.flatMap(listPostings), ({ word }) => word);
+  const words = [...postingsByWord.keys()].sort();
+  return {
+    codes: codes.map(toCodeCell).join(''),
+    words: words.join(' '),
+    postings: packLists(words.map((word) => encodePostings(postingsByWord.get(word) ?? []))),
+    groups: packDigits(names.map(({ group }) => group)),
+    wordCounts: packDigits(
+      names.map(({ text }) => Math.min(extractKeywords(text).length, MAX_WORD_COUNT)),
+    ),
+    aliasTexts: packTexts(aliases.map(({ text }) => text)),
+    aliasLinks: packLists(
+      aliases.map(({ rowIndex, kind }) => [rowIndex, ALIAS_KINDS.indexOf(kind)]),
+    ),
+  };
+}

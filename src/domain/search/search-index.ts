@@ -1,0 +1,65 @@
+import { ALIAS_KINDS, type PackedIndex } from '@/data/lookups/lookup-tables';
+
+import { type Column, openLists, openTexts } from './packed-columns';
+
+/**
+ * A posting is ROLE_COUNT times the distance from the word's previous name, plus the word's role.
+ * A context word finds a name without being part of it, as the generic name does for a brand.
+ */
+export const WORD_ROLES = { first: 0, later: 1, context: 2 };
+export const ROLE_COUNT = 3;
+
+/** Names in this group come last even when they equal the query. */
+export const LAST_GROUP = 7;
+
+/** Another name by which a row was found. */
+export interface Alias {
+  kind: (typeof ALIAS_KINDS)[number] | 'equivalent';
+  text: string;
+}
+
+export interface Match {
+  rowIndex: number;
+  alias?: Alias;
+}
+
+export interface SearchIndex extends Pick<PackedIndex, 'codes' | 'groups' | 'wordCounts'> {
+  words: string[];
+  rowCount: number;
+  readPostings: Column<number[]>;
+  getRowIndex(nameIndex: number): number;
+  readMatch(nameIndex: number): Match;
+}
+
+export function openSearchIndex(packedIndex: PackedIndex, rowCount: number): SearchIndex {
+  const readAliasText = openTexts(packedIndex.aliasTexts);
+  const readAliasLink = openLists(packedIndex.aliasLinks);
+  return {
+    codes: packedIndex.codes,
+    groups: packedIndex.groups,
+    wordCounts: packedIndex.wordCounts,
+    words: packedIndex.words.split(' '),
+    rowCount,
+    readPostings: openLists(packedIndex.postings),
+    getRowIndex: (nameIndex) =>
+      nameIndex < rowCount ? nameIndex : (readAliasLink(nameIndex - rowCount)[0] ?? 0),
+    readMatch(nameIndex) {
+      if (nameIndex < rowCount) return { rowIndex: nameIndex };
+      const [rowIndex = 0, kindIndex = 0] = readAliasLink(nameIndex - rowCount);
+      const kind = ALIAS_KINDS[kindIndex] ?? 'synonym';
+      return { rowIndex, alias: { kind, text: readAliasText(nameIndex - rowCount) } };
+    },
+  };
+}
+
+/** Returns the index of the first of sortedWords that does not sort before word. */
+export function findLowerBound(sortedWords: readonly string[], word: string): number {
+  let lowIndex = 0;
+  let highIndex = sortedWords.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = (lowIndex + highIndex) >> 1;
+    if ((sortedWords[middleIndex] ?? '') < word) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
+}
