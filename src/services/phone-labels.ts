@@ -1,5 +1,13 @@
+import { Linking } from 'react-native';
+
+import { HttpsLabelPage } from './https-web-view';
 import type { LabelServices } from './labels';
+import { templateLabelSource } from './template-label-source';
 
 export function createLabelServices(): LabelServices {
-  return {};
+  return {
+    labelSource: templateLabelSource,
+    LabelPage: HttpsLabelPage,
+    openInBrowser: (url) => Linking.openURL(url),
+  };
 }

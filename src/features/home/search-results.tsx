@@ -1,10 +1,14 @@
+import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createCatalogueSearch } from '@/domain/search/search-catalogue';
 import type { CatalogueEntry } from '@/features/catalogue/catalogue-entry';
+import { LOOKUP_ENTRIES } from '@/features/catalogue/lookup-entries';
+import { CardList } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
+import { ListRow } from '@/ui/list-row';
 import { SectionLabel } from '@/ui/section-label';
 
 import { EntryList } from './entry-list';
@@ -22,12 +26,28 @@ export function SearchResults({ entries, query, onClearQuery }: SearchResultsPro
 
   if (matches.length === 0) {
     return (
-      <EmptyState
-        icon={SearchX}
-        title={t('noMatchTitle')}
-        message={t('noMatchMessage')}
-        action={{ label: t('common:goHome'), onPress: onClearQuery }}
-      />
+      <>
+        <SectionLabel className="mt-1">{t('searchElsewhere')}</SectionLabel>
+        <CardList>
+          {LOOKUP_ENTRIES.map(({ id, icon, title, subtitle }) => (
+            <ListRow
+              key={id}
+              icon={icon}
+              title={title}
+              subtitle={subtitle}
+              onPress={() =>
+                router.navigate({ pathname: '/lookups', params: { table: id, query } })
+              }
+            />
+          ))}
+        </CardList>
+        <EmptyState
+          icon={SearchX}
+          title={t('noMatchTitle')}
+          message={t('noMatchMessage')}
+          action={{ label: t('common:goHome'), onPress: onClearQuery }}
+        />
+      </>
     );
   }
   return (

@@ -1,0 +1,1 @@
+export { LookupsScreen as default } from '@/features/lookups/lookups-screen';

@@ -1,0 +1,1 @@
+export { DrugRoute as default } from '@/features/lookups/drug-screen';

@@ -1,0 +1,1 @@
+export { IcdRoute as default } from '@/features/lookups/icd-screen';

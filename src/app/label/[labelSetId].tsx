@@ -1,0 +1,1 @@
+export { LabelRoute as default } from '@/features/lookups/label-screen';
