@@ -79,6 +79,7 @@ function buildPreview(values: Partial<GrowthValues>): Preview {
   const captions: Record<string, string> = {};
   if (age && age.chronologicalDays >= 0)
     captions.measurementDate = formatAge(age.chronologicalDays);
+  captions.ageMonths = values.ageYears ? GROWTH_STRINGS.extraMonths : GROWTH_STRINGS.totalMonths;
   if (!age || requiresAgeDays(values)) captions.ageDays = GROWTH_STRINGS.daysRequired;
   if (age && age.correctionDays > 0 && age.days >= 0) {
     captions.gestationalWeeks = GROWTH_STRINGS.describeCorrectedAge(formatAge(age.days));

@@ -46,6 +46,8 @@ export const GROWTH_STRINGS = {
   measuredBeforeBirth: 'A data da medição é anterior à do nascimento.',
   tooManyMonths: 'Com os anos preenchidos, os meses vão de 0 a 11.',
   tooManyDays: 'Com anos ou meses preenchidos, os dias vão de 0 a 30.',
+  totalMonths: 'Meses completos',
+  extraMonths: 'Além dos anos: 0 a 11',
   daysRequired: 'Obrigatório no 1º\u00A0ano',
   daysMissing: 'Antes de 12\u00A0meses, informe também os dias',
   beforeTerm:
