@@ -29,6 +29,7 @@ export function SegmentedControl<Value extends string>({
   selectedValue,
   onSelect,
 }: SegmentedControlProps<Value>): ReactNode {
+  const hasSelection = segments.some(({ value }) => value === selectedValue);
   const paddingClass = segments.length > 2 ? 'px-1' : 'px-2.5';
   return (
     <View
@@ -36,7 +37,7 @@ export function SegmentedControl<Value extends string>({
       aria-label={label}
       className="flex-row rounded-field border border-border bg-control p-0.5"
     >
-      {segments.map((segment) => {
+      {segments.map((segment, index) => {
         const isSelected = segment.value === selectedValue;
         return (
           <Pressable
@@ -49,6 +50,9 @@ export function SegmentedControl<Value extends string>({
             className={`min-h-[38px] min-w-11 shrink grow flex-row items-center justify-center gap-1.5 rounded-tile py-0.5 active:opacity-60 ${paddingClass} ${isSelected ? 'bg-control-selected' : 'bg-control'}`}
             style={isSelected ? SELECTED_STYLE : undefined}
           >
+            {index > 0 && !hasSelection && (
+              <View className="absolute left-0 h-4 w-px bg-neutral opacity-60" />
+            )}
             {segment.marker}
             <Text
               size="caption"

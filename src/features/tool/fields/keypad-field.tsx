@@ -1,6 +1,6 @@
 import { memo, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { applyDateMask, applyTimeMask, formatDate, formatTime } from '@/domain/dates/date-text';
 import { appendUnit } from '@/domain/numbers/format-number';
@@ -54,15 +54,21 @@ const FieldLabel = memo(function FieldLabel({ inputKey, input }: KeypadFieldProp
   const format = input.kind === 'number' ? undefined : MOMENT_FORMATS[input.kind];
 
   return (
-    <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-      <RowLabel label={input.label} caption={caption} />
+    <View className="flex-1 items-start justify-center self-stretch">
+      <View>
+        <RowLabel label={input.label} caption={caption} />
+      </View>
       {format && (
-        <Button
-          label={t(format.shortcutKey)}
-          variant="soft"
-          isSmall
+        <Pressable
+          role="button"
+          hitSlop={{ top: 20, bottom: 6, left: 8, right: 24 }}
           onPress={() => session.answerInput(inputKey, format.formatMoment(new Date(getNowMs())))}
-        />
+          className="mt-0.5 rounded-full bg-primary-soft px-2.5 py-0.5 active:opacity-60"
+        >
+          <Text size="caption" font="strong" color="primary">
+            {t(format.shortcutKey)}
+          </Text>
+        </Pressable>
       )}
     </View>
   );
