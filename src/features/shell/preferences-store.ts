@@ -19,6 +19,7 @@ export interface Preferences extends StoredPreferences {
   toggleFavourite(toolId: string): void;
   addRecent(toolId: string): void;
   changeSetting<Key extends keyof Settings>(key: Key, value: Settings[Key]): void;
+  acceptDisclaimer(): void;
   /** Deletes the recents and the saved records. Rejects, and deletes nothing, when the write fails. */
   clearHistory(): Promise<void>;
 }
@@ -60,6 +61,12 @@ export function createPreferencesStore(
     changeSetting(key, value) {
       setState({ settings: { ...getState().settings, [key]: value } });
       writeSetting(database, key, value).catch(reportWriteFailure);
+    },
+
+    acceptDisclaimer() {
+      setState({ settings: { ...getState().settings, hasAcceptedDisclaimer: true } });
+      // A failed write only shows the disclaimer again on the next launch.
+      writeSetting(database, 'hasAcceptedDisclaimer', true).catch(() => undefined);
     },
 
     async clearHistory() {

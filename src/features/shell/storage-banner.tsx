@@ -14,7 +14,7 @@ export function StorageBanner({ className }: { className?: string }): ReactNode 
   return (
     <View className={className}>
       <Banner
-        severity="warning"
+        severity="neutral"
         icon={DatabaseZap}
         title={t('storageUnavailable.title')}
         text={t('storageUnavailable.message')}

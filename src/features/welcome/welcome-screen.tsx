@@ -57,14 +57,10 @@ function IntroductionCard(): ReactNode {
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation('settings');
-  const changeSetting = usePreferences((preferences) => preferences.changeSetting);
+  const acceptDisclaimer = usePreferences((preferences) => preferences.acceptDisclaimer);
   const footer = (
     <BottomBar>
-      <Button
-        label={t('welcome.accept')}
-        onPress={() => changeSetting('hasAcceptedDisclaimer', true)}
-        className="flex-1"
-      />
+      <Button label={t('welcome.accept')} onPress={acceptDisclaimer} className="flex-1" />
     </BottomBar>
   );
   return (

@@ -2,12 +2,11 @@ export const saved = {
   title: 'Salvos',
   savedAt: 'Cálculo salvo em {{date}}, às {{time}}',
   emptyTitle: 'Nenhum cálculo salvo',
-  emptyMessage:
-    'Em qualquer ferramenta, toque em “Salvar cálculo” para guardar o resultado com uma nota.',
+  emptyMessage: 'Toque em “Salvar cálculo” em qualquer ferramenta para guardá-lo aqui.',
   loadFailedTitle: 'Não foi possível ler os registros',
   loadFailedMessage: 'Nada foi apagado. As calculadoras continuam funcionando.',
   unavailableMessage:
-    'Nada foi apagado. Libere espaço no aparelho ou atualize o Ábaco, e abra-o de novo.',
+    'Nada foi apagado. Abra o Ábaco de novo; se o erro continuar, atualize-o ou libere espaço no aparelho.',
   listLabel: 'Registros salvos',
   searchPlaceholder: 'Buscar por nota ou ferramenta',
   noMatchTitle: 'Nenhum registro encontrado',
