@@ -1,0 +1,25 @@
+import { formatReport } from './report';
+
+const REPORT = {
+  toolTitle: 'Ferramenta',
+  resultTitle: 'Valor',
+  valueText: '1',
+  inputs: [],
+  details: [],
+  warnings: [],
+};
+
+test.each([
+  ['−2', '-2'],
+  ['42–105', '42-105'],
+  ['≥ 75', '>= 75'],
+  ['≤ 8', '<= 8'],
+])('writes %s as %s, which Latin-1 can store', (valueText, expectedText) => {
+  expect(formatReport({ ...REPORT, valueText })).toBe(`Ferramenta\n\nResultado: ${expectedText}`);
+});
+
+test("includes the result's secondary value", () => {
+  const report = { ...REPORT, valueText: 'Roxa', secondaryValue: { valueText: '10', unit: 'kg' } };
+
+  expect(formatReport(report)).toBe('Ferramenta\n\nResultado: Roxa - 10 kg');
+});
