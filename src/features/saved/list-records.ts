@@ -2,11 +2,10 @@ import { type CodeLogSummary, describeCodeLogSummary } from '@/domain/cpr/summar
 import { type SavedRecord, sortNewestFirst } from '@/domain/saved/saved-record';
 import type { CalculationSummary } from '@/domain/tool/saved-calculation';
 import { findEntry } from '@/features/catalogue/catalogue';
+import { CPR_ID } from '@/features/catalogue/cpr-entries';
 import { listCodeLogSummaries } from '@/storage/code-logs';
 import type { Database } from '@/storage/database';
 import { listCalculationSummaries } from '@/storage/saved-calculations';
-
-const CPR_TOOL_ID = 'cpr';
 
 export function getToolTitle({ toolId, toolTitle }: CalculationSummary): string {
   return findEntry(toolId)?.title ?? toolTitle ?? toolId;
@@ -25,17 +24,18 @@ function describeCalculation(summary: CalculationSummary): SavedRecord {
   };
 }
 
+/** A corrupt row can hold a value of any type in any column. */
 function describeCodeLog(summary: CodeLogSummary): SavedRecord {
   const { title, duration, outcome } = describeCodeLogSummary(summary);
   return {
     href: `/code-log/${encodeURIComponent(summary.id)}`,
-    toolId: CPR_TOOL_ID,
+    toolId: CPR_ID,
     title,
-    valueText: duration,
+    valueText: Number.isFinite(summary.endedAtMs - summary.startedAtMs) ? duration : '—',
     remark: outcome,
     severity: 'neutral',
-    note: summary.note,
-    createdAtMs: Number.isFinite(summary.startedAtMs) ? summary.startedAtMs : null,
+    note: String(summary.note),
+    createdAtMs: Number.isSafeInteger(summary.startedAtMs) ? summary.startedAtMs : null,
   };
 }
 

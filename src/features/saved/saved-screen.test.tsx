@@ -112,6 +112,16 @@ test.each([
   expect(screen.getAllByText('Colesterol LDL')).toHaveLength(2);
 });
 
+test('lists and finds what is readable of a corrupt CPR log', async () => {
+  const services = await createServicesWithRecords({ codeLogs: [{}] });
+  await services.connection.execAsync("UPDATE code_logs SET started_at = 'ontem', note = x''");
+  await renderApp('/saved', services);
+
+  await enterText(SEARCH_FIELD, 'pcr');
+
+  expect(getList()).toHaveTextContent('Data desconhecidaRegistro de PCR— · 3 choques · RCE');
+});
+
 test('a failed read can be retried', async () => {
   const services = await createServicesWithRecords({ calculations: [{ note: 'Leito 4' }] });
   await renderApp('/settings', services);

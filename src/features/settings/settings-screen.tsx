@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SETTING_OPTIONS } from '@/domain/settings';
+import { ExactAlarmRow } from '@/features/cpr/exact-alarm-row';
 import { usePreferences } from '@/features/shell/app-storage';
 import { StorageBanner } from '@/features/shell/storage-banner';
 import { Card, CardList } from '@/ui/card';
@@ -77,6 +78,7 @@ export function SettingsScreen(): ReactNode {
             onChange={(isOn) => changeSetting('haptics', isOn)}
           />
         </CardList>
+        <ExactAlarmRow />
 
         <SectionLabel className="mt-1">{t('sections.privacy')}</SectionLabel>
         <Card>
