@@ -19,6 +19,7 @@ export function parseTextRecord(json: string): Record<string, string> | null {
 export function parseReport(json: string): ToolReport | null {
   const text = z.string();
   const optionalText = text.optional();
+  const color = text.regex(/^#[0-9A-F]{6}$/i);
   const severity = z.enum(SEVERITIES);
   const detailRow = z.object({
     label: text,
@@ -38,6 +39,9 @@ export function parseReport(json: string): ToolReport | null {
       secondaryValue: z.object({ valueText: text, unit: text }).optional(),
       band: z.object({ label: text, shortLabel: optionalText, severity }).optional(),
       summary: optionalText,
+      cardColors: z
+        .object({ gradient: z.tuple([color, color]), text: color, textMuted: color })
+        .optional(),
       inputs: z.array(z.object({ label: text, text })),
       details: z.array(z.object({ title: text, rows: z.array(detailRow), footnote: optionalText })),
       warnings: z.array(z.object({ severity, text })),

@@ -28,6 +28,7 @@ export interface ToolReport {
   secondaryValue?: ToolResult['secondaryValue'];
   band?: Pick<Band, 'label' | 'shortLabel' | 'severity'>;
   summary?: string;
+  cardColors?: ToolResult['cardColors'];
   inputs: ReportLine[];
   details: readonly DetailGroup[];
   /** The warning and critical notices. */
@@ -85,6 +86,7 @@ export function buildReport(
     secondaryValue: result.secondaryValue,
     band: band && { label: band.label, shortLabel: band.shortLabel, severity: band.severity },
     summary: result.summary,
+    cardColors: result.cardColors,
     inputs: Object.entries(tool.getDefinition().inputs)
       .filter(([key]) => evaluation.values[key] !== undefined)
       .map(([key, input]) => ({

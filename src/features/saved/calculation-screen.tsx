@@ -57,6 +57,7 @@ function StoredResultCard({ calculation }: CalculationProps): ReactNode {
       secondaryValue={report?.secondaryValue}
       chip={band ? { label: report?.band?.shortLabel ?? band, severity } : undefined}
       summary={report?.summary}
+      colors={report?.cardColors}
     />
   );
 }

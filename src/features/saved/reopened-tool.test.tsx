@@ -38,13 +38,13 @@ test('restores the values in the units that they were typed in', async () => {
 
 test('recomputes a gestational age for the day that it was saved', async () => {
   const services = await renderApp('/tool/gestational-age');
-  await fillFields({ 'Data da DUM': '28102026' });
+  await fillFields({ DUM: '28102026' });
   await saveCalculation('');
   services.clock.nowMs = Date.parse('2027-03-01T12:00-03:00');
 
   await reopenAfterRestart(services, /^Idade gestacional/);
 
-  expect(screen.getByLabelText('Resultado')).toHaveTextContent(/10\s?s.*2\s?d/);
+  expect(screen.getByLabelText('Resultado')).toHaveTextContent(/10s 2d/);
 });
 
 test('shows the saved date, and no comparison while the result is the same', async () => {
