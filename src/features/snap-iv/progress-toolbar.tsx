@@ -1,5 +1,5 @@
 import Info from 'lucide-react-native/icons/info';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -26,7 +26,7 @@ function ItemMark({ inputKey }: { inputKey: string }): ReactNode {
 }
 
 /** One mark for each item, grouped by subscale: grey until answered, then as tall as its rating. */
-const AnswerProfile = memo(function AnswerProfile() {
+function AnswerProfile(): ReactNode {
   return (
     <View aria-hidden className="flex-1 flex-row gap-2 pl-1">
       {SUBSCALES.map((subscale) => (
@@ -38,35 +38,43 @@ const AnswerProfile = memo(function AnswerProfile() {
       ))}
     </View>
   );
-});
+}
 
-export function ProgressToolbar(): ReactNode {
+function Disclaimer(): ReactNode {
+  return (
+    <View className="w-32 flex-row items-center gap-1.5">
+      <Icon glyph={Info} size={18} color="muted" />
+      <Text size="label" color="muted" className="flex-1">
+        {SNAP_STRINGS.shortDisclaimer}
+      </Text>
+    </View>
+  );
+}
+
+/** Once every item is answered, it gives way to the disclaimer that the incomplete card showed. */
+function JumpButton(): ReactNode {
   const { t } = useTranslation('snap');
   const session = useToolSession();
   const firstUnansweredItem = useSessionState(({ evaluation }) =>
     SNAP_ITEMS.find(({ inputKey }) => !(inputKey in evaluation.values)),
   );
+  if (!firstUnansweredItem) return <Disclaimer />;
+  return (
+    <Button
+      label={t('goToItem', { itemNumber: firstUnansweredItem.itemNumber })}
+      variant="soft"
+      isSmall
+      className="min-w-32"
+      onPress={() => session.scrollToInput(firstUnansweredItem.inputKey)}
+    />
+  );
+}
 
+export function ProgressToolbar(): ReactNode {
   return (
     <View className="min-h-[52px] flex-row items-center gap-3 py-2">
       <AnswerProfile />
-      <View className="min-w-32">
-        {firstUnansweredItem ? (
-          <Button
-            label={t('goToItem', { itemNumber: firstUnansweredItem.itemNumber })}
-            variant="soft"
-            isSmall
-            onPress={() => session.scrollToInput(firstUnansweredItem.inputKey)}
-          />
-        ) : (
-          <View className="w-32 flex-row items-center gap-1.5">
-            <Icon glyph={Info} size={18} color="muted" />
-            <Text size="label" color="muted" className="flex-1">
-              {SNAP_STRINGS.shortDisclaimer}
-            </Text>
-          </View>
-        )}
-      </View>
+      <JumpButton />
     </View>
   );
 }

@@ -20,13 +20,15 @@ const RatingButton = memo(function RatingButton({
   isSelected,
   onSelect,
 }: RatingButtonProps) {
+  // At a large font scale, labels of several words wrap, so that a single word never has to break.
+  const shrinkClass = label.includes(' ') ? 'shrink' : 'shrink-0';
   return (
     <Pressable
       role="radio"
       aria-checked={isSelected}
       aria-label={label}
       onPress={() => onSelect(value)}
-      className={`min-h-11 min-w-11 shrink grow items-center justify-center rounded-tile px-0.5 py-1 active:opacity-60 ${isSelected ? 'bg-primary' : 'bg-control'}`}
+      className={`min-h-11 min-w-11 grow items-center justify-center rounded-tile px-0.5 py-1 active:opacity-60 ${shrinkClass} ${isSelected ? 'bg-primary' : 'bg-control'}`}
     >
       <Text size="caption" font="monoStrong" color={isSelected ? 'onPrimary' : 'text'}>
         {value}
@@ -38,7 +40,7 @@ const RatingButton = memo(function RatingButton({
   );
 });
 
-export function RatingItem({ itemNumber, inputKey, text, label }: SnapItem): ReactNode {
+function RatingButtons({ inputKey, label }: Pick<SnapItem, 'inputKey' | 'label'>): ReactNode {
   const session = useToolSession();
   const [entry, updateEntry] = useAnswer(inputKey);
 
@@ -55,6 +57,22 @@ export function RatingItem({ itemNumber, inputKey, text, label }: SnapItem): Rea
   );
 
   return (
+    <View role="radiogroup" aria-label={label} className="flex-row gap-1">
+      {RATING_OPTIONS.map((option) => (
+        <RatingButton
+          key={option.value}
+          value={option.value}
+          label={option.label}
+          isSelected={option.value === entry}
+          onSelect={selectRating}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function RatingItem({ itemNumber, inputKey, text, label }: SnapItem): ReactNode {
+  return (
     <View className="gap-2 px-3.5 py-3">
       <View accessible className="flex-row gap-2">
         <Text font="monoStrong" color="primary" className="min-w-5">
@@ -62,17 +80,7 @@ export function RatingItem({ itemNumber, inputKey, text, label }: SnapItem): Rea
         </Text>
         <Text className="flex-1">{text}</Text>
       </View>
-      <View role="radiogroup" aria-label={label} className="flex-row gap-1">
-        {RATING_OPTIONS.map((option) => (
-          <RatingButton
-            key={option.value}
-            value={option.value}
-            label={option.label}
-            isSelected={option.value === entry}
-            onSelect={selectRating}
-          />
-        ))}
-      </View>
+      <RatingButtons inputKey={inputKey} label={label} />
     </View>
   );
 }
