@@ -5,40 +5,45 @@ interface KdigoBand extends RangeBand {
 }
 
 const CATEGORIES = [
-  { category: 'G5', min: 0, rangeText: '< 15', name: 'Falência renal', severity: 'critical' },
+  {
+    category: 'G5',
+    min: 0,
+    rangeText: '< 15',
+    description: 'Falência renal',
+    severity: 'critical',
+  },
   {
     category: 'G4',
     min: 15,
     rangeText: '15 a 29',
-    name: 'Gravemente diminuída',
+    description: 'Gravemente diminuída',
     severity: 'critical',
   },
   {
     category: 'G3b',
     min: 30,
     rangeText: '30 a 44',
-    name: 'Moderada a gravemente diminuída',
+    description: 'Moderada a gravemente diminuída',
     severity: 'warning',
   },
   {
     category: 'G3a',
     min: 45,
     rangeText: '45 a 59',
-    name: 'Leve a moderadamente diminuída',
+    description: 'Leve a moderadamente diminuída',
     severity: 'warning',
   },
   {
     category: 'G2',
     min: 60,
     rangeText: '60 a 89',
-    name: 'Levemente diminuída',
+    description: 'Levemente diminuída',
     severity: 'normal',
   },
-  { category: 'G1', min: 90, rangeText: '≥ 90', name: 'Normal ou alta', severity: 'normal' },
+  { category: 'G1', min: 90, rangeText: '≥ 90', description: 'Normal ou alta', severity: 'normal' },
 ] as const;
 
-export const KDIGO_BANDS: readonly KdigoBand[] = CATEGORIES.map(({ name, ...band }) => ({
+export const KDIGO_BANDS: readonly KdigoBand[] = CATEGORIES.map((band) => ({
   ...band,
-  label: `${band.category} · ${name}`,
-  shortLabel: `KDIGO ${band.category}`,
+  label: `KDIGO ${band.category}`,
 }));

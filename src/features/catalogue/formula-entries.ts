@@ -6,9 +6,9 @@ import Diff from 'lucide-react-native/icons/diff';
 import Funnel from 'lucide-react-native/icons/funnel';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import PillBottle from 'lucide-react-native/icons/pill-bottle';
+import Scale from 'lucide-react-native/icons/scale';
 import SquareActivity from 'lucide-react-native/icons/square-activity';
 import TestTubeDiagonal from 'lucide-react-native/icons/test-tube-diagonal';
-import Weight from 'lucide-react-native/icons/weight';
 
 import { anionGapTool } from '@/domain/tools/anion-gap';
 import { bmiTool } from '@/domain/tools/bmi';
@@ -36,6 +36,6 @@ export const FORMULA_ENTRIES: readonly CatalogueEntry[] = [
   { ...anionGapTool, icon: Diff },
   { ...correctedCalciumTool, icon: Bone },
   { ...correctedSodiumTool, icon: TestTubeDiagonal },
-  { ...bmiTool, icon: Weight },
+  { ...bmiTool, icon: Scale },
   { ...bsaTool, icon: PersonStanding },
 ];

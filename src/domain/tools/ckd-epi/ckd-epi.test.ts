@@ -27,9 +27,7 @@ test('88,4 µmol/L gives 64', () => {
 });
 
 test('classifies the result by KDIGO', () => {
-  expect(getResult(ckdEpiDefinition, WOMAN).classification.band.label).toBe(
-    'G2 · Levemente diminuída',
-  );
+  expect(getResult(ckdEpiDefinition, WOMAN).classification.band.label).toBe('KDIGO G2');
 });
 
 test('compares with MDRD alone without a weight', () => {

@@ -12,9 +12,7 @@ test.each([
 });
 
 test('classifies the result by KDIGO', () => {
-  expect(getResult(mdrdDefinition, WOMAN).classification.band.label).toBe(
-    'G3a · Leve a moderadamente diminuída',
-  );
+  expect(getResult(mdrdDefinition, WOMAN).classification.band.label).toBe('KDIGO G3a');
 });
 
 test('compares with the other two equations', () => {
