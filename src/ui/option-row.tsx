@@ -6,6 +6,9 @@ import { Badge } from './badge';
 import { Icon } from './icon';
 import { Text } from './text';
 
+/** Minimum heights. A dense row is as low as a touch target may be. */
+export const OPTION_ROW_HEIGHTS = { regular: 56, dense: 44 };
+
 interface OptionRowProps {
   role: 'radio' | 'checkbox';
   value: string;
@@ -13,8 +16,8 @@ interface OptionRowProps {
   hint?: string;
   badge?: string;
   isSelected: boolean;
-  /** Lowers the row to the minimum touch target. */
   isDense?: boolean;
+  hasTopBorder?: boolean;
   onSelect: (value: string) => void;
 }
 
@@ -26,11 +29,13 @@ export const OptionRow = memo(function OptionRow({
   badge,
   isSelected,
   isDense,
+  hasTopBorder,
   onSelect,
 }: OptionRowProps) {
   const shapeClass = role === 'radio' ? 'rounded-full' : 'rounded-[7px]';
   const markClasses = isSelected ? 'border-primary bg-primary' : 'border-control-border';
-  const heightClasses = isDense ? 'min-h-11 py-0.5' : 'min-h-14 py-2';
+  const paddingClass = isDense ? 'py-px' : 'py-2';
+  const borderClasses = hasTopBorder ? 'border-t border-border' : '';
   return (
     <Pressable
       role={role}
@@ -38,7 +43,8 @@ export const OptionRow = memo(function OptionRow({
       aria-label={label}
       accessibilityHint={[badge, hint].filter(Boolean).join('. ')}
       onPress={() => onSelect(value)}
-      className={`flex-row items-center gap-3 px-3.5 active:opacity-70 ${heightClasses} ${isSelected ? 'bg-primary-soft' : 'bg-surface'}`}
+      className={`flex-row items-center gap-3 px-3.5 active:opacity-70 ${paddingClass} ${borderClasses} ${isSelected ? 'bg-primary-soft' : 'bg-surface'}`}
+      style={{ minHeight: OPTION_ROW_HEIGHTS[isDense ? 'dense' : 'regular'] }}
     >
       <View className={`h-6 w-6 items-center justify-center border-2 ${shapeClass} ${markClasses}`}>
         {isSelected && <Icon glyph={Check} size={15} color="onPrimary" strokeWidth={3} />}
@@ -46,7 +52,11 @@ export const OptionRow = memo(function OptionRow({
       <View className="flex-1">
         <Text>{label}</Text>
         {hint ? (
-          <Text size="caption" color="muted">
+          <Text
+            size={isDense ? 'label' : 'caption'}
+            color="muted"
+            className={isDense ? '-mt-0.5' : ''}
+          >
             {hint}
           </Text>
         ) : null}

@@ -1,7 +1,7 @@
 import { formatTrimmed } from '@/domain/numbers/format-number';
 
 import type { RangeBand } from './bands';
-import type { ToolDefinition } from './definition';
+import type { Preview, ToolDefinition } from './definition';
 import { isInputVisible } from './form';
 import type { Inputs, InputValues } from './inputs';
 import type { ToolResult } from './result';
@@ -28,14 +28,19 @@ export interface ScoreSpecification<Definitions extends Inputs> extends Pick<
   describeTotal?(tally: ScoreTally, values: InputValues<Definitions>): Partial<ToolResult>;
 }
 
-function describeMaximum(inputs: Inputs, values: Readonly<Record<string, unknown>>): string {
+const CHECKLIST_PROMPT = `Marque os presentes ou “${TOOL_STRINGS.noneOfThese}”`;
+
+function previewScore(inputs: Inputs, values: Readonly<Record<string, unknown>>): Preview {
   const entries = Object.fromEntries(
     Object.entries(values).map(([key, value]) => [key, String(value)]),
   );
   const visibleItems = listScoreItems(inputs)
     .filter(([key]) => isInputVisible(inputs, entries, key))
     .map(([, item]) => item);
-  return TOOL_STRINGS.describeMaximum(formatTrimmed(getPointRange(visibleItems).maxPoints));
+  return {
+    unit: TOOL_STRINGS.describeMaximum(formatTrimmed(getPointRange(visibleItems).maxPoints)),
+    summary: visibleItems.every(({ kind }) => kind === 'checklist') ? CHECKLIST_PROMPT : undefined,
+  };
 }
 
 /** Builds the definition of an additive score from its items, points and bands. */
@@ -49,7 +54,7 @@ export function defineScore<const Definitions extends Inputs>({
     ...definition,
     resultTitle: TOOL_STRINGS.total,
     buildPreview: (values, context) => ({
-      unit: describeMaximum(definition.inputs, values),
+      ...previewScore(definition.inputs, values),
       bands: selectBands?.(values),
       ...buildPreview?.(values, context),
     }),

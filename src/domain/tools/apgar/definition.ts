@@ -40,7 +40,7 @@ const INPUTS = {
     options: [
       createLevel(0, 'Ausente'),
       createLevel(1, 'Fraca ou irregular'),
-      createLevel(2, 'Regular, com choro forte', { shortLabel: 'Choro forte' }),
+      createLevel(2, 'Regular, com choro forte'),
     ],
   },
   tone: {
@@ -59,14 +59,14 @@ const INPUTS = {
     options: [
       createLevel(0, 'Ausente'),
       createLevel(1, 'Careta'),
-      createLevel(2, 'Tosse, espirro ou choro', { shortLabel: 'Vigorosa' }),
+      createLevel(2, 'Tosse, espirro ou choro'),
     ],
   },
   color: {
     ...GRADED_ITEM,
     label: 'Cor',
     options: [
-      createLevel(0, 'Cianose central ou palidez', { shortLabel: 'Cianose ou palidez' }),
+      createLevel(0, 'Cianose central ou palidez'),
       createLevel(1, 'Acrocianose', { hint: 'Cianose só nas extremidades' }),
       createLevel(2, 'Rosado'),
     ],

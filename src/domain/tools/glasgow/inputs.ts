@@ -18,7 +18,7 @@ const VERBAL_ITEM = {
   label: 'Resposta verbal',
   hint: 'Com intubação, marque “Não testável”',
 };
-const MOTOR_ITEM = { ...GRADED_ITEM, label: 'Resposta motora', hint: 'Vale a melhor resposta' };
+const MOTOR_ITEM = { ...GRADED_ITEM, label: 'Resposta motora' };
 
 export const GLASGOW_INPUTS = {
   variant: {
@@ -56,7 +56,7 @@ export const GLASGOW_INPUTS = {
     ...MOTOR_ITEM,
     visibleWhen: { variant: ['adult'] },
     options: [
-      createLevel(6, 'Obedece a comandos', { shortLabel: 'Obedece' }),
+      createLevel(6, 'Obedece a comandos'),
       createLevel(5, 'Localiza', { hint: 'Leva a mão acima da clavícula' }),
       createLevel(4, 'Flexão normal', { hint: 'Retirada rápida' }),
       ...LOWEST_MOTOR_OPTIONS,
@@ -77,7 +77,7 @@ export const GLASGOW_INPUTS = {
     ...MOTOR_ITEM,
     visibleWhen: { variant: ['infant'] },
     options: [
-      createLevel(6, 'Movimentos espontâneos', { shortLabel: 'Espontânea' }),
+      createLevel(6, 'Movimentos espontâneos'),
       createLevel(5, 'Retira ao toque'),
       createLevel(4, 'Retira à dor'),
       ...LOWEST_MOTOR_OPTIONS,

@@ -4,7 +4,7 @@ export const GLASGOW_GUIDE: ToolGuide = {
   interpretation:
     'As faixas graduam o traumatismo cranioencefálico e usam o total sem as pupilas. Registre também os componentes: ocular (O), verbal (V) e motor (M).',
   whenToUse: [
-    'Para avaliar e acompanhar o nível de consciência no trauma e em outras lesões cerebrais agudas.',
+    'Para avaliar e acompanhar o nível de consciência no trauma e em outras lesões cerebrais agudas. Em cada componente, vale a melhor resposta.',
     'Até os 2 anos, use a versão do lactente, que adapta as respostas verbal e motora.',
   ],
   limitations: [

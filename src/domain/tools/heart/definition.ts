@@ -17,7 +17,7 @@ const INPUTS = {
     hint: 'Quanto sugere síndrome coronariana',
     options: [
       createLevel(0, 'Pouco suspeita'),
-      createLevel(1, 'Moderadamente suspeita', { shortLabel: 'Suspeita moderada' }),
+      createLevel(1, 'Moderadamente suspeita'),
       createLevel(2, 'Altamente suspeita'),
     ],
   },
@@ -30,10 +30,7 @@ const INPUTS = {
         shortLabel: 'Alteração inespecífica',
         hint: 'Inclui bloqueio de ramo, sobrecarga de VE e efeito da digoxina',
       }),
-      createLevel(2, 'Desvio significativo de ST', {
-        shortLabel: 'Desvio de ST',
-        hint: 'Não explicado pelas causas acima',
-      }),
+      createLevel(2, 'Desvio significativo de ST', { hint: 'Não explicado pelas causas acima' }),
     ],
   },
   age: {
@@ -69,13 +66,13 @@ const INPUTS = {
     options: [
       createLevel(0, 'Até o limite'),
       createLevel(1, 'Acima do limite, até 3 vezes', { shortLabel: 'Até 3× o limite' }),
-      createLevel(2, 'Mais de 3 vezes o limite', { shortLabel: '> 3× o limite' }),
+      createLevel(2, 'Mais de 3 vezes o limite'),
     ],
   },
 } as const satisfies Inputs;
 
 const EVENT_RISK: RiskTable<RiskBand> = {
-  event: 'Evento cardíaco maior em 6 semanas',
+  event: 'Evento cardíaco maior em 6\u00A0semanas',
   cohort: 'Dor torácica em emergências holandesas (Backus, 2013)',
   rows: [
     { min: 0, label: 'Baixo risco', severity: 'normal', rangeText: '0 a 3', rateText: '1,7%' },

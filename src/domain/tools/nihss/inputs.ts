@@ -10,10 +10,10 @@ function createNotTestableOption(hint: string): Option {
 const UNTESTABLE_LIMB = createNotTestableOption('Amputação ou fusão articular');
 const LIMB_OPTIONS = [
   createLevel(0, 'Sem queda'),
-  createLevel(1, 'Queda, sem tocar o leito', { shortLabel: 'Queda' }),
-  createLevel(2, 'Algum esforço contra a gravidade', { shortLabel: 'Algum esforço' }),
+  createLevel(1, 'Queda, sem tocar o leito'),
+  createLevel(2, 'Algum esforço contra a gravidade', { shortLabel: 'Cai ao leito' }),
   createLevel(3, 'Nenhum esforço contra a gravidade', { shortLabel: 'Sem esforço' }),
-  createLevel(4, 'Nenhum movimento', { shortLabel: 'Imóvel' }),
+  createLevel(4, 'Nenhum movimento'),
   UNTESTABLE_LIMB,
 ];
 const ARM_ITEM = {
@@ -45,7 +45,7 @@ export const NIHSS_INPUTS = {
     options: [
       createLevel(0, 'Ambas corretas'),
       createLevel(1, 'Uma correta'),
-      createLevel(2, 'Nenhuma correta', { shortLabel: 'Nenhuma' }),
+      createLevel(2, 'Nenhuma correta'),
     ],
   },
   commands: {
@@ -55,7 +55,7 @@ export const NIHSS_INPUTS = {
     options: [
       createLevel(0, 'Realiza ambos'),
       createLevel(1, 'Realiza um'),
-      createLevel(2, 'Não realiza nenhum', { shortLabel: 'Nenhum' }),
+      createLevel(2, 'Não realiza nenhum'),
     ],
   },
   gaze: {
@@ -145,8 +145,8 @@ export const NIHSS_INPUTS = {
     hint: 'Visual, tátil, auditiva, espacial ou pessoal',
     options: [
       createLevel(0, 'Ausente'),
-      createLevel(1, 'Em uma modalidade', { shortLabel: 'Parcial' }),
-      createLevel(2, 'Profunda ou em mais de uma', { shortLabel: 'Profunda' }),
+      createLevel(1, 'Em uma modalidade'),
+      createLevel(2, 'Profunda ou em mais de uma'),
     ],
   },
 } as const satisfies Inputs;

@@ -10,7 +10,7 @@ const ADMISSION_GROUP = {
 const FOLLOW_UP_GROUP = {
   kind: 'checklist',
   label: 'Em 48 horas',
-  hint: 'Antes disso, deixe em branco: o escore fica parcial',
+  hint: 'Antes disso, deixe em branco',
   isOptional: true,
 } as const;
 

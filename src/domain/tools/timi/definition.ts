@@ -66,5 +66,6 @@ export const timiDefinition = defineScore({
   describeTotal: (tally, { variant }) => ({
     variant: VARIANT_LABELS[variant],
     ...describeRisk(tally, RISK_TABLES[variant]),
+    ...(variant === 'stemi' && { summary: 'Em 30 dias, em tratados com fibrinolítico' }),
   }),
 });

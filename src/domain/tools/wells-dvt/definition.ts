@@ -61,8 +61,8 @@ const INPUTS = {
 } as const satisfies Inputs;
 
 const PREVALENCE: RiskTable<RiskBand> = {
-  event: 'TVP confirmada na investigação',
-  cohort: 'Pacientes ambulatoriais, em revisão sistemática (Wells, 2006)',
+  event: 'Prevalência de TVP',
+  cohort: 'Casos suspeitos, em revisão sistemática (Wells, 2006)',
   rows: [
     {
       min: -2,

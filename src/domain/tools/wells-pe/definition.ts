@@ -43,8 +43,8 @@ const INPUTS = {
 } as const satisfies Inputs;
 
 const THREE_LEVEL_PREVALENCE: RiskTable<RiskBand> = {
-  event: 'TEP na investigação ou em 3 meses',
-  cohort: 'Três níveis, em emergências canadenses (Wells, 2001)',
+  event: 'Prevalência de TEP',
+  cohort: 'Casos suspeitos em emergências canadenses (Wells, 2001)',
   rows: [
     {
       min: 0,
@@ -56,6 +56,7 @@ const THREE_LEVEL_PREVALENCE: RiskTable<RiskBand> = {
     {
       min: 2,
       label: 'Probabilidade moderada',
+      shortLabel: 'Prob. moderada',
       severity: 'warning',
       rangeText: '2 a 6',
       rateText: '16,2%',
@@ -72,8 +73,8 @@ const THREE_LEVEL_PREVALENCE: RiskTable<RiskBand> = {
 };
 
 const TWO_LEVEL_PREVALENCE: RiskTable = {
-  event: 'TEP confirmado na investigação',
-  cohort: 'Dois níveis, no estudo Christopher (van Belle, 2006)',
+  event: 'Prevalência em dois níveis',
+  cohort: 'Casos suspeitos no estudo Christopher (van Belle, 2006)',
   rows: [
     { min: 0, rangeText: '≤ 4, improvável', rateText: '12,1%' },
     { min: MAX_UNLIKELY_POINTS, excludesMin: true, rangeText: '> 4, provável', rateText: '37,1%' },

@@ -21,15 +21,9 @@ export const WOOD_DOWNES_INPUTS = {
     ...ORIGINAL_ITEM,
     label: 'Cianose ou PaO₂',
     options: [
-      createLevel(0, 'Sem cianose', { hint: 'PaO₂ >\u00A070\u00A0mmHg em ar ambiente' }),
-      createLevel(1, 'Cianose em ar ambiente', {
-        shortLabel: 'Alterada em ar',
-        hint: 'Ou PaO₂ ≤\u00A070\u00A0mmHg em ar ambiente',
-      }),
-      createLevel(2, 'Cianose com FiO₂ de 40%', {
-        shortLabel: 'Alterada com O₂',
-        hint: 'Ou PaO₂ ≤\u00A070\u00A0mmHg com FiO₂ de 40%',
-      }),
+      createLevel(0, 'Sem cianose', { hint: 'PaO₂ >\u00A070\u00A0mmHg sem O₂' }),
+      createLevel(1, 'Cianose em ar ambiente', { hint: 'Ou PaO₂ ≤\u00A070\u00A0mmHg sem O₂' }),
+      createLevel(2, 'Cianose com FiO₂ de 40%', { hint: 'Ou PaO₂ ≤\u00A070\u00A0mmHg nessa FiO₂' }),
     ],
   },
   breathSounds: {
@@ -107,7 +101,7 @@ export const WOOD_DOWNES_INPUTS = {
     label: 'Entrada de ar',
     options: [
       createLevel(0, 'Boa, simétrica'),
-      createLevel(1, 'Regular, simétrica', { shortLabel: 'Regular' }),
+      createLevel(1, 'Regular, simétrica'),
       createLevel(2, 'Muito diminuída'),
       createLevel(3, 'Tórax silencioso'),
     ],

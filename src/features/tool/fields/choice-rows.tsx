@@ -1,19 +1,20 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { Fragment, type ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { formatTrimmed } from '@/domain/numbers/format-number';
 import type { ChoiceInput, Option } from '@/domain/tool/inputs';
 import { Badge } from '@/ui/badge';
-import { Card, Divider } from '@/ui/card';
+import { Card } from '@/ui/card';
 import { FadeIn } from '@/ui/fade-in';
 import { Icon } from '@/ui/icon';
-import { OptionRow } from '@/ui/option-row';
+import { OPTION_ROW_HEIGHTS, OptionRow } from '@/ui/option-row';
 import { RowLabel } from '@/ui/row-label';
 import { Text } from '@/ui/text';
+import { useHasPainted } from '@/ui/use-has-painted';
 import { useIsShortScreen } from '@/ui/use-is-short-screen';
 
 import { useSessionState, useToolSession } from '../session-context';
@@ -24,6 +25,13 @@ interface ChoiceRowsProps {
   entry: string;
   onSelect: (value: string) => void;
 }
+
+interface RadioListProps extends ChoiceRowsProps {
+  isDense?: boolean;
+}
+
+/** From this count, a required item needs dense rows to fit a short screen without scrolling. */
+const MIN_DENSE_OPTION_COUNT = 5;
 
 const FRAME_CLASSES = {
   expanded: 'border-solid border-primary bg-surface',
@@ -37,31 +45,48 @@ function useOptionBadges(inputKey: string): (option: Option) => string | undefin
     badges?.[value] ?? badge ?? (points === undefined ? undefined : formatTrimmed(points));
 }
 
-function RadioList({
-  inputKey,
-  input,
-  entry,
-  onSelect,
-  isDense,
-}: ChoiceRowsProps & { isDense?: boolean }): ReactNode {
+function RadioList({ inputKey, input, entry, onSelect, isDense }: RadioListProps): ReactNode {
   const getBadge = useOptionBadges(inputKey);
   return (
     <View role="radiogroup" aria-label={input.label}>
       {input.options.map((option, index) => (
-        <Fragment key={option.value}>
-          {index > 0 && <Divider />}
-          <OptionRow
-            role="radio"
-            value={option.value}
-            label={option.label}
-            hint={option.hint}
-            badge={getBadge(option)}
-            isSelected={option.value === entry}
-            isDense={isDense}
-            onSelect={onSelect}
-          />
-        </Fragment>
+        <OptionRow
+          key={option.value}
+          role="radio"
+          value={option.value}
+          label={option.label}
+          hint={option.hint}
+          badge={getBadge(option)}
+          isSelected={option.value === entry}
+          isDense={isDense}
+          hasTopBorder={index > 0 || input.layout === 'collapsible'}
+          onSelect={onSelect}
+        />
       ))}
+    </View>
+  );
+}
+
+/** Reserves the rows' height and mounts them one frame later, so that a tap paints its result first. */
+function DeferredRadioList(props: RadioListProps): ReactNode {
+  const { inputKey, input, isDense } = props;
+  const session = useToolSession();
+  const hasPainted = useHasPainted();
+
+  // Rows with wrapped text exceed the reserved height, so a scroll to this item is repeated.
+  useEffect(() => {
+    if (hasPainted && session.store.getState().scrollRequest?.key === inputKey)
+      session.scrollToInput(inputKey);
+  }, [hasPainted, inputKey, session]);
+
+  const rowHeight = OPTION_ROW_HEIGHTS[isDense ? 'dense' : 'regular'];
+  return (
+    <View style={{ minHeight: rowHeight * input.options.length }}>
+      {hasPainted && (
+        <FadeIn>
+          <RadioList {...props} />
+        </FadeIn>
+      )}
     </View>
   );
 }
@@ -87,8 +112,10 @@ function AnswerSummary({
   return (
     <>
       <Icon glyph={CircleCheck} size={24} color="primary" />
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text color="muted">{label}</Text>
+      <View className="flex-1">
+        <Text size="caption" color="muted">
+          {label}
+        </Text>
         <Text font="strong">{answer.shortLabel ?? answer.label}</Text>
       </View>
       {badge ? <Badge text={badge} /> : null}
@@ -102,8 +129,8 @@ export function CollapsibleChoice(props: ChoiceRowsProps): ReactNode {
   const { t } = useTranslation('tool');
   const session = useToolSession();
   const isExpanded = useSessionState(({ expandedKey }) => expandedKey === inputKey);
-  // Dense rows let seven options fit between the result card and the action bar.
-  const isDense = useIsShortScreen();
+  const needsDenseRows = !input.isOptional && input.options.length >= MIN_DENSE_OPTION_COUNT;
+  const isDense = useIsShortScreen() && isExpanded && needsDenseRows;
   const answer = input.options.find(({ value }) => value === entry);
   const collapsedState = answer ? 'answered' : 'unanswered';
 
@@ -115,7 +142,7 @@ export function CollapsibleChoice(props: ChoiceRowsProps): ReactNode {
         role="button"
         aria-expanded={isExpanded}
         onPress={() => session.expandInput(isExpanded ? undefined : inputKey)}
-        className={`flex-row items-center gap-3 px-3.5 active:opacity-70 ${isDense ? 'min-h-12 py-1' : 'min-h-14 py-2'}`}
+        className={`flex-row items-center gap-3 px-3.5 active:opacity-70 ${isDense ? 'min-h-11 py-1.5' : 'min-h-14 py-2'}`}
       >
         {isExpanded && <RowLabel label={input.label} caption={input.hint} />}
         {!isExpanded && answer && (
@@ -137,12 +164,7 @@ export function CollapsibleChoice(props: ChoiceRowsProps): ReactNode {
           <Icon glyph={isExpanded ? ChevronUp : ChevronDown} size={18} color="muted" />
         )}
       </Pressable>
-      {isExpanded && (
-        <FadeIn>
-          <Divider />
-          <RadioList {...props} isDense={isDense} />
-        </FadeIn>
-      )}
+      {isExpanded && <DeferredRadioList {...props} isDense={isDense} />}
     </View>
   );
 }
