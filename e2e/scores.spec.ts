@@ -1,0 +1,67 @@
+import { expect, type Locator, type Page, test } from '@playwright/test';
+
+import { getButton, getResultCard } from './actions';
+import { openApp } from './open-app';
+import { DEVICES } from './screenshots/capture';
+
+const GLASGOW_ITEMS = ['Abertura ocular', 'Resposta verbal', 'Resposta motora'];
+const NIHSS_ITEM_COUNT = 15;
+/** Allows a row to lose a pixel or two at the edge of the scroll view. */
+const FULLY_VISIBLE = { ratio: 0.95 };
+
+/** Playwright scrolls before it clicks, so visibility is asserted first. */
+async function tapWithoutScrolling(target: Locator): Promise<void> {
+  await expect(target).toBeInViewport(FULLY_VISIBLE);
+  await target.click();
+}
+
+async function answerNihss(page: Page): Promise<void> {
+  for (let itemIndex = 0; itemIndex < NIHSS_ITEM_COUNT; itemIndex++) {
+    await expect(getResultCard(page)).toContainText(`· ${itemIndex} de 15 itens`);
+    await tapWithoutScrolling(page.getByRole('radio').nth(2));
+  }
+}
+
+for (const { insets, ...viewport } of DEVICES) {
+  test.describe(`${viewport.width}×${viewport.height}`, () => {
+    test.use({ viewport });
+    test.beforeEach(async ({ page }) => {
+      const devTools = await page.context().newCDPSession(page);
+      await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    });
+
+    for (const { answers, expectedText } of [
+      { answers: ['Espontânea', 'Orientada', 'Obedece a comandos'], expectedText: '15de 15' },
+      { answers: ['Ausente', 'Ausente', 'Ausente'], expectedText: '3de 15' },
+      { answers: ['Não testável', 'Não testável', 'Não testável'], expectedText: 'Não há total' },
+    ]) {
+      test(`Glasgow takes three taps and no scrolling: ${answers.join(', ')}`, async ({ page }) => {
+        await openApp(page, '/tool/glasgow');
+
+        for (const [index, name] of GLASGOW_ITEMS.entries()) {
+          const options = page.getByRole('radiogroup', { name });
+          await tapWithoutScrolling(options.getByRole('radio', { name: answers[index] }));
+        }
+
+        await expect(getResultCard(page)).toContainText(expectedText);
+      });
+    }
+
+    test('NIHSS takes fifteen taps and no scrolling', async ({ page }) => {
+      await openApp(page, '/tool/nihss');
+
+      await answerNihss(page);
+
+      await expect(getResultCard(page)).toContainText('30de 42');
+    });
+
+    test('"Limpar" scrolls back to the first item', async ({ page }) => {
+      await openApp(page, '/tool/nihss');
+      await answerNihss(page);
+
+      await getButton(page, 'Limpar').click();
+
+      await expect(page.getByRole('radio', { name: 'Alerta' })).toBeInViewport(FULLY_VISIBLE);
+    });
+  });
+}
