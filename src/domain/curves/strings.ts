@@ -1,16 +1,11 @@
-import { formatNumber, formatQuantity } from '@/domain/numbers/format-number';
 import { roundTo } from '@/domain/numbers/rounding';
+import { formatNumber, formatQuantity, formatWithSign } from '@/domain/numbers/format-number';
 import { convertFromCanonical, type Unit } from '@/domain/numbers/units';
 
 export const Z_SCORE_DECIMALS = 2;
 export const PERCENTILE_DECIMALS = 1;
 
 export const SEX_LABELS = { male: 'Menino', female: 'Menina' };
-
-/** Unlike formatSigned, keeps trailing zeros. */
-export function formatWithSign(value: number, decimals: number): string {
-  return `${roundTo(value, decimals) > 0 ? '+' : ''}${formatNumber(value, decimals)}`;
-}
 
 export function formatZScore(zScore: number): string {
   return formatWithSign(zScore, Z_SCORE_DECIMALS);

@@ -13,14 +13,23 @@ export function formatNumber(value: number, decimals = 0): string {
   return `${sign}${groupedDigits}${fractionDigits ? `,${fractionDigits}` : ''}`;
 }
 
+/** Formats value like formatNumber, with a plus sign when it is positive. */
+export function formatWithSign(value: number, decimals: number): string {
+  return `${roundTo(value, decimals) > 0 ? '+' : ''}${formatNumber(value, decimals)}`;
+}
+
+function trimZeros(numberText: string): string {
+  return numberText.replace(/(,\d*[1-9])0+$|,0+$/, '$1');
+}
+
 /** Formats value with at most maxDecimals decimals and no trailing zeros. */
 export function formatTrimmed(value: number, maxDecimals = 3): string {
-  return formatNumber(value, maxDecimals).replace(/(,\d*[1-9])0+$|,0+$/, '$1');
+  return trimZeros(formatNumber(value, maxDecimals));
 }
 
 /** Formats value like formatTrimmed, with a plus sign when it is positive. */
 export function formatSigned(value: number, maxDecimals = 3): string {
-  return `${roundTo(value, maxDecimals) > 0 ? '+' : ''}${formatTrimmed(value, maxDecimals)}`;
+  return trimZeros(formatWithSign(value, maxDecimals));
 }
 
 /** Joins a formatted number to its unit so that no line break separates them. */

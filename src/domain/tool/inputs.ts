@@ -86,6 +86,8 @@ export interface BooleanInput extends BaseInput {
 export interface DateInput extends BaseInput {
   kind: 'date';
   allowsFuture?: boolean;
+  /** Omits the "Hoje" button, for a date that is hardly ever today. */
+  hidesShortcut?: boolean;
 }
 
 export interface TimeInput extends BaseInput {

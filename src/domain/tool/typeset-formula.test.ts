@@ -1,4 +1,9 @@
-import { formatStepResult, splitIntoRuns, typesetFormula } from './typeset-formula';
+import {
+  formatStepResult,
+  splitIntoAddends,
+  splitIntoRuns,
+  typesetFormula,
+} from './typeset-formula';
 
 const terms = {
   a: { symbol: 'A', value: 2 },
@@ -57,4 +62,10 @@ test.each([
   [143.4, '≈'],
 ])('marks the result %d with %s', (value, expectedSign) => {
   expect(formatStepResult({ value, decimals: 0 }).sign).toBe(expectedSign);
+});
+
+test('keeps each product of a sum together', () => {
+  const boxes = typesetFormula({ formula: 'a - 0.24 * b * c + 6', terms }, 'symbols');
+
+  expect(splitIntoAddends(boxes).map(flattenBoxes)).toEqual(['A', '−0,24×B×C', '+6']);
 });

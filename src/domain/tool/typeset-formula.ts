@@ -153,3 +153,14 @@ export function splitIntoRuns(boxes: readonly FormulaBox[]): FormulaBox[][] {
   }
   return runs;
 }
+
+/** Groups boxes into the terms of a sum, so that a line breaks inside a product only when it must. */
+export function splitIntoAddends(boxes: readonly FormulaBox[]): FormulaBox[][] {
+  const addends: FormulaBox[][] = [];
+  for (const box of boxes) {
+    const startsAddend = box.type === 'operator' && box.text !== OPERATOR_SIGNS['*'];
+    if (startsAddend || addends.length === 0) addends.push([]);
+    addends.at(-1)?.push(box);
+  }
+  return addends;
+}

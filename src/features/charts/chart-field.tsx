@@ -1,10 +1,6 @@
-import { type ReactNode, useDeferredValue, useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
-import {
-  DeferredEvaluationContext,
-  useSessionState,
-  useToolSession,
-} from '@/features/tool/session-context';
+import { useToolSession } from '@/features/tool/session-context';
 
 /** Scrolls to the chart when the keypad closes on a result. A tap on a choice must not scroll. */
 function useScrollToResult(): void {
@@ -26,13 +22,8 @@ function useScrollToResult(): void {
   );
 }
 
-/** Hosts a chart among the inputs. Like an Output view, it follows the result card by one frame. */
+/** Hosts a chart among the inputs. */
 export function ChartField({ children }: { children: ReactNode }): ReactNode {
-  const [evaluation] = useSessionState((state) => [state.evaluation] as const);
   useScrollToResult();
-  return (
-    <DeferredEvaluationContext value={useDeferredValue(evaluation)}>
-      {children}
-    </DeferredEvaluationContext>
-  );
+  return children;
 }

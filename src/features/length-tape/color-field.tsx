@@ -35,7 +35,7 @@ const Swatch = memo(function Swatch({ color, isSelected, onSelect }: SwatchProps
         size="label"
         font="strong"
         numberOfLines={1}
-        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1}
         style={{ color: text }}
       >
         {COLOR_LABELS[color]}

@@ -1,4 +1,4 @@
-import { type ComponentType, memo, type ReactNode, useDeferredValue } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 import { getSecondaryResults } from '@/domain/tool/notices';
 import { DetailCard } from '@/ui/detail-card';
@@ -7,12 +7,7 @@ import { useHasPainted } from '@/ui/use-has-painted';
 import { GuideCards } from './guide-cards';
 import { InterpretationCard } from './interpretation-card';
 import { Notices } from './notices';
-import {
-  DeferredEvaluationContext,
-  useEvaluation,
-  useSessionState,
-  useToolSession,
-} from './session-context';
+import { useEvaluation, useToolSession } from './session-context';
 import { StepsCard } from './steps-card';
 
 /** The standard cards of secondary results, for an Output view that adds to them. */
@@ -23,7 +18,9 @@ export function ResultDetails(): ReactNode {
   ));
 }
 
-const Sections = memo(function Sections({ Output }: { Output: ComponentType }) {
+/** Everything under the form. It mounts after the screen's first frame. */
+export function ResultSections({ Output = ResultDetails }: { Output?: ComponentType }): ReactNode {
+  if (!useHasPainted()) return null;
   return (
     <>
       <Notices />
@@ -32,17 +29,5 @@ const Sections = memo(function Sections({ Output }: { Output: ComponentType }) {
       <InterpretationCard />
       <GuideCards />
     </>
-  );
-});
-
-/** Everything under the form. It renders after the field and the result card, so typing stays fast. */
-export function ResultSections({ Output = ResultDetails }: { Output?: ComponentType }): ReactNode {
-  const [evaluation] = useSessionState((state) => [state.evaluation] as const);
-  const deferredEvaluation = useDeferredValue(evaluation);
-  const hasPainted = useHasPainted();
-  return (
-    <DeferredEvaluationContext value={deferredEvaluation}>
-      {hasPainted && <Sections Output={Output} />}
-    </DeferredEvaluationContext>
   );
 }

@@ -10,7 +10,6 @@ import type { SessionState, ToolSession } from './tool-session';
 
 export const ToolSessionContext = createContext<ToolSession | null>(null);
 
-/** The evaluation for the content under the form. It follows the result card by one frame. */
 export const DeferredEvaluationContext = createContext<Evaluation | null>(null);
 
 export function useToolSession(): ToolSession {
@@ -24,7 +23,7 @@ export function useSessionState<Selection>(select: (state: SessionState) => Sele
   return useStore(useToolSession().store, useShallow(select));
 }
 
-/** Gives a tool's Output component the evaluation, typed by the tool's definition. */
+/** Gives a field or an Output view the deferred evaluation, typed by the tool's definition. */
 export function useEvaluation<Definitions extends Inputs, Output>(
   definition: ToolDefinition<Definitions, Output>,
 ): Evaluation<Definitions, Output> {
@@ -34,7 +33,7 @@ export function useEvaluation<Definitions extends Inputs, Output>(
     candidate !== null && session.definition.inputs === definition.inputs;
   if (!isOfDefinition(evaluation)) {
     throw new Error(
-      'useEvaluation must be called from the Output view of the tool that definition describes',
+      'useEvaluation must be called from a view of the tool that definition describes',
     );
   }
   return evaluation;

@@ -10,6 +10,7 @@ import { useServices } from '@/services/services-context';
 import { Screen } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
 
+import { DeferredEvaluation } from './deferred-evaluation';
 import { FormScrollView } from './form-scroll-view';
 import { InputForm } from './input-form';
 import { OriginBanner } from './origin-banner';
@@ -54,9 +55,11 @@ export const ToolScreen = memo(function ToolScreen({ tool, saved }: ToolScreenPr
             {Toolbar && <Toolbar />}
           </View>
           <FormScrollView>
-            <OriginBanner savedBanner={saved?.banner} />
-            <InputForm customFields={fields} />
-            <ResultSections Output={Output} />
+            <DeferredEvaluation>
+              <OriginBanner savedBanner={saved?.banner} />
+              <InputForm customFields={fields} />
+              <ResultSections Output={Output} />
+            </DeferredEvaluation>
           </FormScrollView>
         </Screen>
       </Provider>

@@ -8,6 +8,7 @@ import {
   DELIMITER_SIGNS,
   formatStepResult,
   type FormulaBox,
+  splitIntoAddends,
   splitIntoRuns,
 } from '@/domain/tool/typeset-formula';
 import { Text } from '@/ui/text';
@@ -58,7 +59,7 @@ function BoxRun({
   );
 }
 
-/** Lays out boxes in a row that wraps between runs. */
+/** Lays out boxes in a row that wraps between addends, and between runs where one is too long. */
 function BoxRow({
   boxes,
   className = '',
@@ -69,11 +70,16 @@ function BoxRow({
   className?: string;
   children?: ReactNode;
 }): ReactNode {
+  const addends = splitIntoAddends(boxes);
   return (
     <View className={`flex-row flex-wrap items-center gap-x-1.5 gap-y-2 ${className}`}>
-      {splitIntoRuns(boxes).map((run, index) => (
-        <BoxRun key={index} boxes={run} {...appearance} />
-      ))}
+      {addends.length > 1
+        ? addends.map((addend, index) => (
+            <BoxRow key={index} boxes={addend} className="max-w-full" {...appearance} />
+          ))
+        : splitIntoRuns(boxes).map((run, index) => (
+            <BoxRun key={index} boxes={run} {...appearance} />
+          ))}
       {children}
     </View>
   );

@@ -18,6 +18,7 @@ export const gestationInputs = {
   lmpDate: {
     kind: 'date',
     label: 'DUM',
+    hidesShortcut: true,
     hint: 'O primeiro dia da última menstruação.',
     visibleWhen: { method: ['lmp', 'both'] },
   },

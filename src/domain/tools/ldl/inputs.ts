@@ -1,4 +1,5 @@
 import { CHOLESTEROL_UNITS, TRIGLYCERIDE_UNITS } from '@/domain/numbers/units';
+import { UNUSUAL_LAB_VALUE_MESSAGE } from '@/domain/tool/common-inputs';
 import type { Inputs } from '@/domain/tool/inputs';
 
 import { METHOD_LABELS } from './strings';
@@ -12,7 +13,7 @@ export const ldlInputs = {
     unitGroup: 'lipids',
     min: 50,
     max: 800,
-    cautions: [{ below: 80, above: 500, message: 'Valor incomum. Confira o laudo e a unidade.' }],
+    cautions: [{ below: 80, above: 500, message: UNUSUAL_LAB_VALUE_MESSAGE }],
   },
   hdlMgDl: {
     kind: 'number',
@@ -21,7 +22,7 @@ export const ldlInputs = {
     unitGroup: 'lipids',
     min: 5,
     max: 200,
-    cautions: [{ below: 15, above: 120, message: 'Valor incomum. Confira o laudo e a unidade.' }],
+    cautions: [{ below: 15, above: 120, message: UNUSUAL_LAB_VALUE_MESSAGE }],
   },
   triglyceridesMgDl: {
     kind: 'number',

@@ -1,6 +1,5 @@
 import type { ChartPoint } from '@/domain/curves/chart';
-import { formatWithSign } from '@/domain/curves/strings';
-import { appendUnit, formatNumber } from '@/domain/numbers/format-number';
+import { formatWithSign, appendUnit, formatNumber } from '@/domain/numbers/format-number';
 import { roundTo } from '@/domain/numbers/rounding';
 import type { Unit } from '@/domain/numbers/units';
 import { selectBand } from '@/domain/tool/bands';

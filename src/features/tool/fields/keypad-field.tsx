@@ -44,10 +44,10 @@ const FieldLabel = memo(function FieldLabel({ inputKey, input }: KeypadFieldProp
   const previewCaption = useSessionState(
     ({ evaluation }) => evaluation.preview.captions?.[inputKey],
   );
-  const rangeText = useSessionState(
-    ({ form }) =>
-      input.kind === 'number' && describeRange(input, getDisplayUnit(input, form, inputKey)),
+  const unit = useSessionState(
+    ({ form }) => input.kind === 'number' && getDisplayUnit(input, form, inputKey),
   );
+  const rangeText = input.kind === 'number' && unit && describeRange(input, unit);
   const caption =
     previewCaption ??
     [input.isOptional && t('field.optional'), rangeText].filter(Boolean).join(' · ');
@@ -58,7 +58,7 @@ const FieldLabel = memo(function FieldLabel({ inputKey, input }: KeypadFieldProp
       <View>
         <RowLabel label={input.label} caption={caption} />
       </View>
-      {format && (
+      {format && !('hidesShortcut' in input) && (
         <Pressable
           role="button"
           hitSlop={{ top: 20, bottom: 6, left: 8, right: 24 }}
