@@ -21,7 +21,7 @@ test.each([
 });
 
 test('before the first dose, the reminder shows the elapsed time', () => {
-  expect(describeAdrenaline(buildCode().status, 75_000).body).toBe('Nenhuma dose em 1:15');
+  expect(describeAdrenaline(buildCode().status, 75_000).body).toBe('Nenhuma dose · 1:15');
 });
 
 test('a new arrest keeps the pending alerts of a recent dose', () => {

@@ -57,12 +57,16 @@ export function describeNextDose(
   return `${doseText} · ${ordinalText}`;
 }
 
-/** Words a drug's volume with its concentration or, where there is no volume, the dose's limit. */
+/** Words a drug's volume with its concentration or, without weightKg, the limit of the dose. */
 function describeChildDetail(doseId: DoseId, weightKg: number | null): string | undefined {
-  const { concentrationText, maxDoseText } = describeDoseRule(doseId);
-  const volumeText = weightKg === null ? null : describeDose(doseId, weightKg).volumeText;
-  if (volumeText && concentrationText) return STRINGS.describeVolume(volumeText, concentrationText);
-  return maxDoseText ? STRINGS.describeMaxDose(maxDoseText) : undefined;
+  if (weightKg === null) {
+    const { maxDoseText } = describeDoseRule(doseId);
+    return maxDoseText ? STRINGS.describeMaxDose(maxDoseText) : undefined;
+  }
+  const { volumeText, concentrationText } = describeDose(doseId, weightKg);
+  return volumeText && concentrationText
+    ? STRINGS.describeVolume(volumeText, concentrationText)
+    : undefined;
 }
 
 /** For example "0,105 mg = 1,05 mL de 0,1 mg/mL". */

@@ -29,8 +29,14 @@ export function describeAdrenaline(status: CodeStatus, elapsedMs: number): Alert
   const stage = getAdrenalineStage(status, elapsedMs);
   const title = STRINGS.adrenalineStages[stage];
   const waitText = formatShortDuration(getAdrenalineWaitMs(status, elapsedMs));
-  if (status.lastAdrenalineMs !== null) return { title, body: STRINGS.describeLastDose(waitText) };
-  return { title, body: stage === 'paused' ? STRINGS.noDose : STRINGS.describeNoDose(waitText) };
+  const hasDose = status.lastAdrenalineMs !== null;
+  if (stage === 'paused') {
+    return { title, body: hasDose ? STRINGS.describeLastAdrenaline(waitText) : STRINGS.noDose };
+  }
+  return {
+    title,
+    body: hasDose ? STRINGS.describeLastDose(waitText) : STRINGS.describeNoDose(waitText),
+  };
 }
 
 function describeAlert(status: CodeStatus, alert: CodeAlert): AlertText {

@@ -20,7 +20,8 @@ export const STRINGS = {
     paused: 'Lembretes pausados',
   },
   noDose: 'Nenhuma dose de adrenalina',
-  describeNoDose: (duration: string): string => `Nenhuma dose em ${duration}`,
+  describeNoDose: (duration: string): string => `Nenhuma dose · ${duration}`,
+  describeLastAdrenaline: (duration: string): string => `Adrenalina há ${duration}`,
   describeLastDose: (duration: string): string => `Última dose há ${duration}`,
 
   describeShockNumber: (shockNumber: number): string => `${shockNumber}º\u00A0choque`,

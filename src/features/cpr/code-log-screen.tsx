@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,6 +13,7 @@ import {
 } from '@/domain/cpr/report';
 import { STRINGS } from '@/domain/cpr/strings';
 import { formatDate, formatTime } from '@/domain/dates/date-text';
+import { ReadFailure } from '@/features/saved/read-failure';
 import { NoteCard, RecordActionBar } from '@/features/saved/record-actions';
 import { useAppStorage } from '@/features/shell/app-storage';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
@@ -21,7 +21,6 @@ import { useStoredQuery } from '@/features/shell/use-stored-query';
 import { deleteCodeLog, findEndedCodeLog, updateCodeLogNote } from '@/storage/code-logs';
 import type { Database } from '@/storage/database';
 import { DetailCard } from '@/ui/detail-card';
-import { EmptyState } from '@/ui/empty-state';
 import { ResultCard } from '@/ui/result-card/result-card';
 import { Screen } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
@@ -60,7 +59,7 @@ function LogSummary({ log }: { log: EndedCodeLog }): ReactNode {
 
 /** A saved CPR log. */
 export function CodeLogScreen(): ReactNode {
-  const { t } = useTranslation(['cpr', 'saved', 'common']);
+  const { t } = useTranslation('cpr');
   const { id } = useLocalSearchParams<{ id: string }>();
   const { database } = useAppStorage();
   const [query, reloadLog] = useStoredQuery(
@@ -80,14 +79,7 @@ export function CodeLogScreen(): ReactNode {
     <Screen footer={footer}>
       <ScreenHeader title={STRINGS.logTitle} />
       {log && <TimelineList log={log} header={<LogSummary log={log} />} />}
-      {query.status === 'failed' && (
-        <EmptyState
-          icon={DatabaseZap}
-          title={t('saved:loadFailedTitle')}
-          message={t('saved:loadFailedMessage')}
-          action={{ label: t('common:retry'), onPress: reloadLog }}
-        />
-      )}
+      {query.status === 'failed' && <ReadFailure onRetry={reloadLog} />}
     </Screen>
   );
 }

@@ -143,6 +143,15 @@ describe('on other screens', () => {
     expect(screen).toHavePathname('/cpr');
   });
 
+  test('the timeline reaches back to the start', async () => {
+    const services = await renderRunningCode();
+    await advanceClock(services, 600);
+
+    await pressButton('Ver linha do tempo');
+
+    expect(screen.getByText('Início da RCP')).toBeOnTheScreen();
+  });
+
   test('the reversible causes are listed', async () => {
     await renderRunningCode();
 
@@ -164,6 +173,6 @@ test('a tick re-renders only the clocks', async () => {
     'CICLO 1',
     '1:59',
     'para checar o ritmo',
-    'Nenhuma dose em 0:01',
+    'Nenhuma dose · 0:01',
   ]);
 });

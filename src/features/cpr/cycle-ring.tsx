@@ -13,14 +13,16 @@ import { useCodeStatus } from './session-context';
 const SIZES = { full: { size: 200, strokeWidth: 12 }, compact: { size: 148, strokeWidth: 9 } };
 /** The clock's font size times its character count, as a multiple of the ring's size. */
 const CLOCK_SCALE = 1.1;
+/** The font size of the call to check the rhythm, as a multiple of the ring's size. */
+const PROMPT_SCALE = 0.16;
 
-const PHASES = {
-  compressions: { ringColor: 'primary', textColor: 'muted', captionKey: 'cycle.untilCheck' },
-  rhythmCheck: { ringColor: 'warning', textColor: 'warningText', captionKey: 'cycle.checkRhythm' },
-  rosc: { ringColor: 'normal', textColor: 'normalText', captionKey: 'cycle.sinceRosc' },
+const PHASE_COLORS = {
+  compressions: { ringColor: 'primary', textColor: 'muted' },
+  rhythmCheck: { ringColor: 'warning', textColor: 'warningText' },
+  rosc: { ringColor: 'normal', textColor: 'normalText' },
 } as const;
 
-function getPhase(status: CodeStatus, elapsedMs: number): keyof typeof PHASES {
+function getPhase(status: CodeStatus, elapsedMs: number): keyof typeof PHASE_COLORS {
   if (status.roscMs !== null) return 'rosc';
   return isRhythmCheckDue(status, elapsedMs) ? 'rhythmCheck' : 'compressions';
 }
@@ -33,10 +35,12 @@ export function CycleRing({ isCompact }: { isCompact: boolean }): ReactNode {
   const clockMs = useCodeStatus(({ roscMs, cycleStartMs }, elapsedMs) =>
     roscMs === null ? cycleStartMs + CYCLE_MS - elapsedMs : elapsedMs - roscMs,
   );
-  const { ringColor, textColor, captionKey } = PHASES[phase];
+  const { ringColor, textColor } = PHASE_COLORS[phase];
   const dimensions = SIZES[isCompact ? 'compact' : 'full'];
   const clockText = formatShortDuration(clockMs);
-  const fontSize = Math.round((dimensions.size * CLOCK_SCALE) / clockText.length);
+  const isCheckDue = phase === 'rhythmCheck';
+  const fontSize = dimensions.size * (isCheckDue ? PROMPT_SCALE : CLOCK_SCALE / clockText.length);
+  const clockCaption = t(phase === 'rosc' ? 'cycle.sinceRosc' : 'cycle.untilCheck');
 
   return (
     <ProgressRing
@@ -49,20 +53,21 @@ export function CycleRing({ isCompact }: { isCompact: boolean }): ReactNode {
           {phase === 'rosc' ? t('rosc.title') : t('cycle.number', { cycleNumber })}
         </Text>
         <Text
-          font="monoStrong"
+          font={isCheckDue ? 'display' : 'monoStrong'}
+          className="text-center"
           allowFontScaling={false}
           style={{ fontSize, lineHeight: fontSize * 1.2 }}
         >
-          {clockText}
+          {isCheckDue ? t('cycle.checkRhythmInRing') : clockText}
         </Text>
         <Text
           size={isCompact ? 'label' : 'caption'}
-          font={phase === 'rhythmCheck' ? 'strong' : 'regular'}
+          font={isCheckDue ? 'monoStrong' : 'regular'}
           color={textColor}
           allowFontScaling={false}
           className={isCompact ? 'max-w-[80px] text-center' : ''}
         >
-          {t(captionKey)}
+          {isCheckDue ? clockText : clockCaption}
         </Text>
       </View>
     </ProgressRing>

@@ -53,7 +53,11 @@ function EventButton({ type, icon, title, caption, isHighlighted }: EventButtonP
             {title}
           </Text>
         </View>
-        <Text size="caption" color={isHighlighted ? 'onPrimary' : 'muted'} className="text-center">
+        <Text
+          size={isCompact ? 'label' : 'caption'}
+          color={isHighlighted ? 'onPrimary' : 'muted'}
+          className="text-center"
+        >
           {caption}
         </Text>
       </View>

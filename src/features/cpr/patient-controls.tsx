@@ -70,8 +70,8 @@ export function DilutionBanner({ weightKg }: { weightKg: number }): ReactNode {
   return (
     <Banner
       severity="neutral"
-      title={t('patient.adrenaline', { dose: describeChildAdrenaline(weightKg) })}
-      text={t('patient.dilution')}
+      title={t('patient.dilution')}
+      text={describeChildAdrenaline(weightKg)}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -19,50 +18,36 @@ export function RecentEvents(): ReactNode {
   const { t } = useTranslation(['cpr', 'common']);
   const undoEvent = useSingleTap(useCodeSession().undoEvent);
   const { events = [] } = useCodeState(({ code }) => ({ events: code?.log.events }));
-  const timeline = buildTimeline(events);
+  const entries = buildTimeline(events).slice(-ROW_COUNT).reverse();
   const undoableEvent = events.findLast(isUserEvent);
 
   return (
     <Card role="group" aria-label={t('events.recent')}>
-      {timeline
-        .slice(-ROW_COUNT)
-        .reverse()
-        .map(({ event, elapsedMs, label }, index) => (
-          <View
-            key={index}
-            className={`min-h-11 flex-row items-center pl-3.5 ${index > 0 ? 'border-t border-border' : ''}`}
-          >
-            <Text font="mono" color="muted">
-              {formatDuration(elapsedMs)}
-            </Text>
-            <Text numberOfLines={2} className="flex-1 pl-2.5">
-              {label}
-            </Text>
-            {event === undoableEvent && (
-              <Pressable
-                role="button"
-                aria-label={t('events.undo', { label })}
-                onPress={undoEvent}
-                className="justify-center self-stretch pl-2 pr-3.5 active:opacity-60"
-              >
-                <Text size="caption" font="strong" color="primary">
-                  {t('common:undo')}
-                </Text>
-              </Pressable>
-            )}
-          </View>
-        ))}
-      {timeline.length > ROW_COUNT && (
-        <Pressable
-          role="button"
-          onPress={() => router.navigate('/cpr/timeline')}
-          className="min-h-11 items-center justify-center border-t border-border active:bg-primary-soft"
+      {entries.map(({ event, elapsedMs, label }, index) => (
+        <View
+          key={index}
+          className={`min-h-11 flex-row items-center pl-3.5 ${index > 0 ? 'border-t border-border' : ''}`}
         >
-          <Text size="caption" font="strong" color="primary">
-            {t('events.showAll')}
+          <Text font="mono" color="muted">
+            {formatDuration(elapsedMs)}
           </Text>
-        </Pressable>
-      )}
+          <Text numberOfLines={2} className="flex-1 pl-2.5">
+            {label}
+          </Text>
+          {event === undoableEvent && (
+            <Pressable
+              role="button"
+              aria-label={t('events.undo', { label })}
+              onPress={undoEvent}
+              className="justify-center self-stretch pl-2 pr-3.5 active:opacity-60"
+            >
+              <Text size="caption" font="strong" color="primary">
+                {t('common:undo')}
+              </Text>
+            </Pressable>
+          )}
+        </View>
+      ))}
     </Card>
   );
 }

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
+import { isUserEvent } from '@/domain/cpr/code-log';
 import { openNoteEditor } from '@/features/note/note-request';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { Chip, ChipRow } from '@/ui/chip';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { BottomBar, Screen, ScreenScrollView } from '@/ui/screen';
@@ -20,6 +22,9 @@ import { RecentEvents } from './recent-events';
 import { RunningHeader } from './running-header';
 import { useCodeSession, useCodeState, usePatient } from './session-context';
 
+/** On a narrower screen the three chips fit only without the metronome's rate. */
+const FULL_CHIPS_MIN_WIDTH = 380;
+
 /** Asks for what the doses still need. Afterwards the patient changes only through the header. */
 function PatientPrompt(): ReactNode {
   const { t } = useTranslation('cpr');
@@ -28,10 +33,22 @@ function PatientPrompt(): ReactNode {
   return group !== 'adult' && <PatientRow hint={t('patient.chooseForDoses')} />;
 }
 
+/** The notice comes first until there is an event to undo, which must then stay in view. */
+function EventsAndNotice(): ReactNode {
+  const canUndo = useCodeState(({ code }) => code?.log.events.some(isUserEvent));
+  return (
+    <View className={`gap-2 ${canUndo ? 'flex-col-reverse' : 'flex-col'}`}>
+      <NotificationNotice />
+      <RecentEvents />
+    </View>
+  );
+}
+
 function AidChips(): ReactNode {
   const { t } = useTranslation('cpr');
   const session = useCodeSession();
   const isMetronomeOn = useCodeState((state) => state.isMetronomeOn);
+  const isNarrow = useWindowDimensions().width < FULL_CHIPS_MIN_WIDTH;
 
   function startNote(): void {
     openNoteEditor({
@@ -47,7 +64,7 @@ function AidChips(): ReactNode {
     <ChipRow>
       <Chip
         role="switch"
-        label={t('metronome')}
+        label={t(isNarrow ? 'metronome' : 'metronomeWithRate')}
         isSelected={isMetronomeOn}
         onPress={session.toggleMetronome}
       />
@@ -62,6 +79,12 @@ function EndBar({ onEnd }: { onEnd: () => void }): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <BottomBar>
+      <IconButton
+        icon={ListOrdered}
+        label={t('events.showAll')}
+        isOutlined
+        onPress={() => router.navigate('/cpr/timeline')}
+      />
       <Button
         label={t('end.open')}
         variant="outline"
@@ -96,8 +119,7 @@ export function RunningScreen({ onEnd }: { onEnd: () => void }): ReactNode {
         <IdleOffer />
         <WriteFailureNotices />
         <PatientPrompt />
-        <NotificationNotice />
-        <RecentEvents />
+        <EventsAndNotice />
       </ScreenScrollView>
       <View className="gap-2 px-margin py-2">
         <EventButtons />

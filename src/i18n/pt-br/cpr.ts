@@ -11,11 +11,13 @@ export const cpr = {
     number: 'CICLO {{cycleNumber}}',
     untilCheck: 'para checar o ritmo',
     checkRhythm: 'Cheque o ritmo',
+    checkRhythmInRing: 'Cheque\no ritmo',
     sinceRosc: 'com pulso',
   },
   rosc: { title: 'RCE', caption: 'Pulso presente' },
   rearrest: { title: 'Nova parada', caption: 'Retomar a RCP' },
-  metronome: 'Metrônomo 110/min',
+  metronome: 'Metrônomo',
+  metronomeWithRate: 'Metrônomo 110/min',
   note: {
     open: 'Anotar',
     title: 'Anotar no registro',
@@ -25,7 +27,7 @@ export const cpr = {
     title: 'Paciente e doses',
     label: 'Paciente',
     edit: '{{title}}. Paciente e doses',
-    chooseLater: 'Escolha agora ou depois de iniciar',
+    chooseLater: 'Escolha agora ou depois de\u00A0iniciar',
     chooseForDoses: 'Escolha para ver as doses',
     adult: 'Adulto',
     child: 'Criança',
@@ -34,8 +36,7 @@ export const cpr = {
     doses: 'Doses na parada',
     dosesFootnote:
       'FV ou TV sem pulso: adrenalina após o 2º choque. Assistolia ou AESP: adrenalina o quanto antes, sem choque nem amiodarona.',
-    adrenaline: 'Adrenalina {{dose}}',
-    dilution: 'Dilua 1\u00A0mL de 1\u00A0mg/mL em 9\u00A0mL de SF.',
+    dilution: 'Dilua a adrenalina: 1\u00A0mL + 9\u00A0mL de SF',
   },
   events: {
     title: 'Linha do tempo',
