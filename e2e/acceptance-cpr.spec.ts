@@ -1,0 +1,47 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import { getButton } from './actions';
+import { setElapsedSeconds, startCode } from './cpr-actions';
+import { openApp } from './open-app';
+
+/** The preview's AppState follows the document's visibility. */
+async function setVisibility(page: Page, visibilityState: DocumentVisibilityState): Promise<void> {
+  await page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibilityState);
+}
+
+test('8: after 3 minutes in the background the CPR timer is right and has logged a cycle', async ({
+  page,
+}) => {
+  await startCode(page);
+
+  await setVisibility(page, 'hidden');
+  await setElapsedSeconds(page, 180);
+  await setVisibility(page, 'visible');
+
+  await expect(page.getByRole('timer')).toHaveText('03:00');
+  await expect(page.getByRole('group', { name: 'Últimos eventos' })).toHaveText(
+    /^02:00\s*Fim do ciclo 1/,
+  );
+});
+
+test('a code survives a reload and ends in Salvos', async ({ page }) => {
+  await startCode(page);
+  await getButton(page, /^Choque/).click();
+  // Reads queue behind writes, so a loaded Salvos tab shows that the shock has been committed.
+  await getButton(page, 'Minimizar').click();
+  await page.getByRole('tab', { name: 'Salvos' }).click();
+  await page.getByText('Nenhum cálculo salvo').waitFor();
+
+  await setElapsedSeconds(page, 860);
+  await openApp(page, '/saved');
+  await getButton(page, /^PCR em andamento/).click();
+  await getButton(page, /^RCE/).click();
+  await getButton(page, 'Encerrar e salvar registro').click();
+  await getButton(page, 'Encerrar e salvar').click();
+  await getButton(page, 'Voltar').click();
+
+  await expect(getButton(page, /Registro de PCR/)).toContainText('14:20 · 1 choque · RCE');
+});

@@ -1,0 +1,69 @@
+import { type Page, test } from '@playwright/test';
+
+import { getButton, selectOption, typeOnKeypad } from '../actions';
+import { setElapsedSeconds, startCode } from '../cpr-actions';
+import { openApp } from '../open-app';
+import { captureScreen } from './capture';
+
+const TICK_MS = 1100;
+
+// An animation never finishes under a fixed clock.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+async function logEventAt(page: Page, elapsedSeconds: number, name: RegExp): Promise<void> {
+  await setElapsedSeconds(page, elapsedSeconds);
+  await getButton(page, name).click();
+}
+
+async function captureAt(page: Page, elapsedSeconds: number, name: string): Promise<void> {
+  await setElapsedSeconds(page, elapsedSeconds);
+  await page.waitForTimeout(TICK_MS);
+  await captureScreen(page, name);
+}
+
+test('cpr start', async ({ page }) => {
+  await openApp(page, '/cpr');
+  await captureScreen(page, 'cpr-01-start');
+  await openApp(page, '/cpr?notifications=askable');
+  await selectOption(page, 'Criança');
+  await captureScreen(page, 'cpr-02-start-askable');
+});
+
+test('cpr adult', async ({ page }) => {
+  await startCode(page);
+  await captureAt(page, 6, 'cpr-03-started');
+  await selectOption(page, 'Adulto');
+  await logEventAt(page, 10, /^Choque/);
+  await logEventAt(page, 135, /^Choque/);
+  await logEventAt(page, 210, /^Adrenalina/);
+  await captureAt(page, 258, 'cpr-04-rhythm-check');
+  await logEventAt(page, 370, /^Choque/);
+  await captureAt(page, 408, 'cpr-05-adrenaline-due');
+  await getButton(page, 'Minimizar').click();
+  await captureScreen(page, 'cpr-06-bar');
+  await getButton(page, /^PCR em andamento/).click();
+  await logEventAt(page, 495, /^RCE/);
+  await captureAt(page, 860, 'cpr-07-rosc');
+  await getButton(page, 'Encerrar e salvar registro').click();
+  await captureScreen(page, 'cpr-08-end');
+  await getButton(page, 'Encerrar e salvar').click();
+  await captureScreen(page, 'cpr-09-log');
+  await captureScreen(page, 'cpr-10-log-timeline', page.getByText('Linha do tempo'));
+});
+
+test('cpr child', async ({ page }) => {
+  await startCode(page, '/?notifications=refused');
+  await selectOption(page, 'Criança');
+  await captureAt(page, 20, 'cpr-11-child-refused');
+  await getButton(page, 'Informar peso').click();
+  await typeOnKeypad(page, 'Peso', '10,5');
+  await captureScreen(page, 'cpr-12-weight');
+  await getButton(page, 'Fechar teclado').click();
+  await captureScreen(page, 'cpr-13-doses');
+  await getButton(page, 'Voltar').click();
+  await captureAt(page, 320, 'cpr-14-child-overdue');
+  await getButton(page, '5 Hs e 5 Ts').click();
+  await captureAt(page, 5400, 'cpr-15-causes');
+  await getButton(page, 'Voltar').click();
+  await captureScreen(page, 'cpr-16-idle');
+});
