@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { CATALOGUE } from '@/features/catalogue/catalogue';
 import type { CatalogueEntry } from '@/features/catalogue/catalogue-entry';
+import { usePrefetchFirstPage } from '@/features/saved/first-page';
 import { usePreferences } from '@/features/shell/app-storage';
 import { StorageBanner } from '@/features/shell/storage-banner';
 import { Logo } from '@/ui/logo';
@@ -41,6 +42,7 @@ export function HomeScreen(): ReactNode {
     ],
     [gfrDefault],
   );
+  usePrefetchFirstPage();
 
   return (
     <Screen isTab>

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { FlatList, Pressable, View } from 'react-native';
 
 import { formatTime } from '@/domain/dates/date-text';
 import { getDayStartMs, groupByDay, type SavedRecord } from '@/domain/saved/saved-record';
@@ -15,8 +14,8 @@ import { useColors } from '@/ui/theme';
 
 /** Clears the tab bar's raised button. */
 const CONTENT_STYLE = { paddingBottom: 32 };
-/** By default FlashList keeps the first row in place, which would hide a newer record above it. */
-const POSITION_OPTIONS = { disabled: true };
+/** One screen of rows and headings. FlatList draws them in one pass, where FlashList measures first. */
+const FIRST_FRAME_ITEM_COUNT = 8;
 
 function formatDay(dayStartMs: number | null, nowMs: number, t: TFunction<'saved'>): string {
   if (dayStartMs === null) return t('day.unknown');
@@ -83,10 +82,9 @@ export function RecordList({ records, onEndReached }: RecordListProps): ReactNod
   const nowMs = useServices().getNowMs();
   return (
     <View role="group" aria-label={t('listLabel')} className="flex-1">
-      <FlashList
+      <FlatList
         data={groupByDay(records)}
         keyExtractor={(item) => ('href' in item ? item.href : String(item.dayStartMs))}
-        getItemType={(item) => ('href' in item ? 'record' : 'heading')}
         renderItem={({ item }) =>
           'href' in item ? (
             <RecordRow {...item} />
@@ -98,7 +96,8 @@ export function RecordList({ records, onEndReached }: RecordListProps): ReactNod
         }
         onEndReached={onEndReached}
         onEndReachedThreshold={2}
-        maintainVisibleContentPosition={POSITION_OPTIONS}
+        initialNumToRender={FIRST_FRAME_ITEM_COUNT}
+        windowSize={7}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={CONTENT_STYLE}

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import type { SavedRecord } from '@/domain/saved/saved-record';
 import { createRecordSearch } from '@/domain/saved/search-records';
 import { CATALOGUE } from '@/features/catalogue/catalogue';
+import { useAppStorage } from '@/features/shell/app-storage';
 import { StorageBanner } from '@/features/shell/storage-banner';
 import { useStoredQuery } from '@/features/shell/use-stored-query';
 import type { Database } from '@/storage/database';
@@ -16,11 +17,10 @@ import { Screen, ScreenScrollView } from '@/ui/screen';
 import { TabTitle } from '@/ui/screen-header';
 import { SearchField } from '@/ui/search-field';
 
+import { FIRST_PAGE_SIZE, getPrefetchedPage } from './first-page';
 import { listRecords } from './list-records';
 import { ReadFailure } from './read-failure';
 import { RecordList } from './record-list';
-
-const FIRST_PAGE_SIZE = 50;
 
 interface SearchProps {
   query: string;
@@ -59,10 +59,12 @@ function SearchResults(props: SearchProps): ReactNode {
 
 function SavedRecords(): ReactNode {
   const { t } = useTranslation(['saved', 'common']);
+  const prefetchedPage = getPrefetchedPage(useAppStorage().database);
   const [query, setQuery] = useState('');
   const [limit, setLimit] = useState(FIRST_PAGE_SIZE);
   const [records, reloadRecords] = useStoredQuery(
     useCallback((database: Database) => listRecords(database, limit), [limit]),
+    prefetchedPage,
   );
 
   if (records.status === 'pending') return null;
