@@ -104,7 +104,7 @@ function findPhrase(phrasesByPattern: Record<string, string>, text: string): str
   )?.[1];
 }
 
-/** Turns "PO LIOF SOL INJ IV" into "pó liofilizado para solução injetável". */
+/** Turns "COM REV LIB PROL" into "comprimido revestido de liberação prolongada". */
 export function formatDoseForm(abbreviations: string): string {
   const [nounAbbreviation = '', ...qualifierWords] = abbreviations.match(/[A-Z]+/g) ?? [];
   const noun = findPhrase(NOUNS, nounAbbreviation) ?? '';
@@ -116,7 +116,8 @@ export function formatDoseForm(abbreviations: string): string {
       const isFeminine = /(a|ão)$/.test(noun) || /solução|suspensão/.test(form);
       return `${form} ${qualifier.replaceAll('@', isFeminine ? 'a' : 'o')}`;
     }, noun)
-    .replace(/^((comprimido|cápsula)( revestido| mole)?) oral$/, '$1');
+    .replace(/^((comprimido|cápsula)( revestido| mole)?) oral$/, '$1')
+    .replace(/^pó( liofilizado)?( para solução)? injetável/, 'pó injetável');
 }
 
 export function isInjectable(form: string): boolean {

@@ -30,7 +30,8 @@ test.each([
 });
 
 test.each([
-  ['1 G PÓ LIOF SOL INJ IV CT FA', 'Pó liofilizado para solução injetável'],
+  ['1 G PÓ LIOF SOL INJ IV CT FA', 'Pó injetável'],
+  ['4 MG PO LIOF SUS INJ CT FA', 'Pó liofilizado para suspensão injetável'],
   ['40 MG COM REV LIB RET CT', 'Comprimido revestido de liberação retardada'],
   ['300 MG SUP RET CT', 'Supositório retal'],
   ['20 MG CAP GEL DURA CT', 'Cápsula'],

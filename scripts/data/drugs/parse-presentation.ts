@@ -110,11 +110,11 @@ export function parsePresentation(publishedText: string): Presentation {
       volume,
     };
   }
-  const isOralDrops =
-    /^(solução|suspensão|emulsão) oral/.test(form) && /\b(GOT|CGT|CTG)\b/.test(text);
+  const isDrops =
+    /^(solução|suspensão|emulsão)( oral)?$/.test(form) && /\b(GOT|CGT|CTG)\b/.test(text);
   const lacksDenominator = MEASURED_FORM.test(form) && !/(\/[^+]+|%)$/.test(strength);
   return {
-    form: capitalizeText(isOralDrops ? `${form} em gotas` : form),
+    form: capitalizeText(isDrops ? `${form} em gotas` : form),
     strength: lacksDenominator ? '' : strength,
     route: '',
     volume: '',

@@ -28,7 +28,8 @@ export function formatProductName(publishedName: string): string {
         (SYMBOL.test(word) ? word.toUpperCase() : capitalizeText(word))
       );
     });
-  return capitalizeText(name);
+  // A last "e", or one after "Vitamina", is the letter and not the conjunction.
+  return capitalizeText(name.replace(/(?<=[ -])e$|(?<=Vitamina )e\b/, 'E'));
 }
 
 /** Drops the legal form and the words that every laboratory has in its name. */

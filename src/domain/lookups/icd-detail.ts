@@ -18,7 +18,7 @@ import {
 import type { LookupRow, RowList } from './lookup-row';
 
 /** One of WHO's targets in the other version: a code, or a cluster of codes used together. */
-export interface IcdEquivalent {
+interface IcdEquivalent {
   cluster: string;
   rows: LookupRow[];
 }

@@ -6,8 +6,7 @@ import type { SearchableTable } from '@/domain/search/search-table';
 
 import type { LookupRow, RowList } from './lookup-row';
 
-export interface IcdRows
-  extends SearchableTable, Pick<IcdTable, 'depths' | 'sectionLabels' | 'notes'> {
+interface IcdRows extends SearchableTable, Pick<IcdTable, 'depths' | 'sectionLabels' | 'notes'> {
   version: IcdVersion;
   readEquivalents: Column<string[]>;
   readUri: Column<number[]>;
