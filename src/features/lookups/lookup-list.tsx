@@ -16,6 +16,7 @@ import { LookupRowButton } from './lookup-row-button';
 
 /** FlashList lays out all of its data on each change, so it gets more only as the user scrolls. */
 const FIRST_PAGE_SIZE = 30;
+const SCROLLING_DRAW_DISTANCE = 250;
 const CONTENT_STYLE = { paddingHorizontal: SCREEN_MARGIN };
 /** A new search replaces the rows; it does not insert any above the visible ones. */
 const NO_SCROLL_ANCHOR = { disabled: true };
@@ -30,8 +31,9 @@ interface LookupListProps {
 /** Draws rows as one card between header and footer, all of which scroll together. */
 export function LookupList({ rows, queryWords, header, footer }: LookupListProps): ReactNode {
   const listRef = useRef<FlashListRef<LookupRow>>(null);
-  const [page, setPage] = useState({ rows, size: FIRST_PAGE_SIZE });
-  const listedCount = Math.min(rows.rowCount, page.rows === rows ? page.size : FIRST_PAGE_SIZE);
+  const [scrolledPage, setScrolledPage] = useState<{ rows: RowList; size: number }>();
+  const hasScrolled = scrolledPage?.rows === rows;
+  const listedCount = Math.min(rows.rowCount, hasScrolled ? scrolledPage.size : FIRST_PAGE_SIZE);
   const listedRows = useMemo(
     () => Array.from({ length: listedCount }, (_, position) => rows.readRow(position)),
     [listedCount, rows],
@@ -53,8 +55,13 @@ export function LookupList({ rows, queryWords, header, footer }: LookupListProps
       ref={listRef}
       data={listedRows}
       renderItem={renderRow}
+      // Until the user scrolls, a key press draws only the rows on screen.
+      drawDistance={hasScrolled ? SCROLLING_DRAW_DISTANCE : 0}
+      onScrollBeginDrag={() => {
+        if (!hasScrolled) setScrolledPage({ rows, size: listedCount });
+      }}
       onEndReached={() => {
-        if (listedCount < rows.rowCount) setPage({ rows, size: listedCount * 2 });
+        if (listedCount < rows.rowCount) setScrolledPage({ rows, size: listedCount * 2 });
       }}
       ListHeaderComponent={<View className="gap-3 pb-2">{header}</View>}
       ListFooterComponent={<View className="gap-3 pb-10 pt-2">{footer}</View>}
