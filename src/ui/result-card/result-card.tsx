@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { BandScale, Severity } from '@/domain/tool/bands';
 import type { CardColors } from '@/domain/tool/result';
 import { Button } from '@/ui/button';
 import { SeverityChip } from '@/ui/severity-chip';
-import { Text, type TextSize } from '@/ui/text';
+import { Text, type TextProps, type TextSize } from '@/ui/text';
 
 import { CardFrame, useCardColors, useExtraLineCount } from './card-frame';
 import { CardScale, type Progress } from './card-scale';
@@ -36,6 +36,13 @@ function getValueSize(valueText: string): TextSize {
   return valueText.length <= MAX_LENGTH_BY_SIZE.title ? 'title' : 'large';
 }
 
+const CardText = memo(function CardText({
+  colorValue,
+  ...props
+}: Omit<TextProps, 'color' | 'style'> & { colorValue: string }) {
+  return <Text style={{ color: colorValue }} {...props} />;
+});
+
 interface QuantityProps {
   valueText: string;
   unit?: string;
@@ -46,13 +53,13 @@ interface QuantityProps {
 function Quantity({ valueText, unit, size, colors }: QuantityProps): ReactNode {
   return (
     <View className="flex-row items-baseline gap-1.5">
-      <Text size={size} font="display" maxFontSizeMultiplier={1} style={{ color: colors.text }}>
+      <CardText size={size} font="display" maxFontSizeMultiplier={1} colorValue={colors.text}>
         {valueText}
-      </Text>
+      </CardText>
       {unit ? (
-        <Text size="caption" style={{ color: colors.textMuted }}>
+        <CardText size="caption" colorValue={colors.textMuted}>
           {unit}
-        </Text>
+        </CardText>
       ) : null}
     </View>
   );
@@ -68,15 +75,15 @@ function CardTitle({
   colors: CardColors;
 }): ReactNode {
   return (
-    <Text
+    <CardText
       size="label"
       font="strong"
       numberOfLines={1}
       className="shrink tracking-[0.4px]"
-      style={{ color: colors.textMuted }}
+      colorValue={colors.textMuted}
     >
       {[title.toUpperCase(), subtitle].filter(Boolean).join(' · ')}
-    </Text>
+    </CardText>
   );
 }
 
@@ -97,14 +104,14 @@ export function ResultCard(props: ResultCardProps): ReactNode {
   const hasScale = Boolean(scale ?? progress) && !isCompact;
   const summaryLineCount = (hasScale ? 1 : 2) + useExtraLineCount(isCompact);
   const summaryText = (
-    <Text
+    <CardText
       size="caption"
       numberOfLines={summaryLineCount}
       className="shrink"
-      style={{ color: colors.textMuted }}
+      colorValue={colors.textMuted}
     >
       {summary}
-    </Text>
+    </CardText>
   );
   const status = (
     <View className="shrink grow flex-row justify-end">

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -40,7 +40,9 @@ const FRAME_CLASSES = {
 };
 
 function useOptionBadges(inputKey: string): (option: Option) => string | undefined {
-  const badges = useSessionState(({ evaluation }) => evaluation.preview.optionBadges?.[inputKey]);
+  const badges = useDeferredValue(
+    useSessionState(({ evaluation }) => evaluation.preview.optionBadges?.[inputKey]),
+  );
   return ({ value, badge, points }) =>
     badges?.[value] ?? badge ?? (points === undefined ? undefined : formatTrimmed(points));
 }

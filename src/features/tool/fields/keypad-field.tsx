@@ -14,6 +14,7 @@ import { RowLabel } from '@/ui/row-label';
 import { Text } from '@/ui/text';
 
 import { useSessionState, useToolSession } from '../session-context';
+import type { SessionState } from '../tool-session';
 import { FieldMessage } from './field-message';
 import { UnitToggle } from './unit-toggle';
 
@@ -74,21 +75,55 @@ const FieldLabel = memo(function FieldLabel({ inputKey, input }: KeypadFieldProp
   );
 });
 
-export function KeypadField({ inputKey, input }: KeypadFieldProps): ReactNode {
+function selectError(
+  { evaluation: { outcome } }: SessionState,
+  inputKey: string,
+): string | undefined {
+  return outcome.status === 'invalid' ? outcome.errors[inputKey] : undefined;
+}
+
+function FieldInput({ inputKey, input }: KeypadFieldProps): ReactNode {
   const { t } = useTranslation('tool');
   const session = useToolSession();
-  const { entry, text, isActive, error, caution, suggestedUnitLabel } = useSessionState(
-    ({ form, evaluation, activeKey }) => ({
-      entry: form.entries[inputKey] ?? '',
-      text: getDisplayText(input, form, inputKey),
-      isActive: activeKey === inputKey,
-      error:
-        evaluation.outcome.status === 'invalid' ? evaluation.outcome.errors[inputKey] : undefined,
-      caution: evaluation.readings[inputKey]?.caution,
-      suggestedUnitLabel: evaluation.readings[inputKey]?.suggestedUnitLabel,
-    }),
-  );
+  const { text, isActive, hasError } = useSessionState((state) => ({
+    text: getDisplayText(input, state.form, inputKey),
+    isActive: state.activeKey === inputKey,
+    hasError: selectError(state, inputKey) !== undefined,
+  }));
   const format = input.kind === 'number' ? undefined : MOMENT_FORMATS[input.kind];
+  return (
+    <KeypadTextInput
+      ref={(handle) => session.registerField(inputKey, handle)}
+      label={input.label}
+      text={text}
+      placeholder={format && t(format.placeholderKey)}
+      applyMask={format?.applyMask}
+      isActive={isActive}
+      hasError={hasError}
+      onChangeText={(changedText) => session.changeEntries({ [inputKey]: changedText })}
+      onFocus={() => session.activateInput(inputKey)}
+      onSubmit={session.submitField}
+    >
+      {input.kind === 'number' && <UnitToggle inputKey={inputKey} input={input} />}
+    </KeypadTextInput>
+  );
+}
+
+function FieldFeedback({ inputKey }: { inputKey: string }): ReactNode {
+  const { t } = useTranslation('tool');
+  const session = useToolSession();
+  const { isActive, error, caution, unitLabel, suggestion } = useSessionState((state) => {
+    const reading = state.evaluation.readings[inputKey];
+    return {
+      isActive: state.activeKey === inputKey,
+      error: selectError(state, inputKey),
+      caution: reading?.caution,
+      unitLabel: reading?.suggestedUnitLabel,
+      suggestion:
+        reading?.suggestedUnitLabel &&
+        appendUnit(state.form.entries[inputKey] ?? '', reading.suggestedUnitLabel),
+    };
+  });
 
   // A message makes the row taller, which can push it under the keypad.
   useEffect(() => {
@@ -96,40 +131,36 @@ export function KeypadField({ inputKey, input }: KeypadFieldProps): ReactNode {
   }, [session, inputKey, isActive, error, caution]);
 
   return (
-    <View className="gap-1.5 px-3.5 py-2">
-      <View className="flex-row items-center gap-2">
-        <FieldLabel inputKey={inputKey} input={input} />
-        <View className="w-[49%]">
-          <KeypadTextInput
-            ref={(handle) => session.registerField(inputKey, handle)}
-            label={input.label}
-            text={text}
-            placeholder={format && t(format.placeholderKey)}
-            applyMask={format?.applyMask}
-            isActive={isActive}
-            hasError={error !== undefined}
-            onChangeText={(changedText) => session.changeEntries({ [inputKey]: changedText })}
-            onFocus={() => session.activateInput(inputKey)}
-            onSubmit={session.submitField}
-          >
-            {input.kind === 'number' && <UnitToggle inputKey={inputKey} input={input} />}
-          </KeypadTextInput>
-        </View>
-      </View>
+    <>
       {error ? <FieldMessage kind="error" text={error} /> : null}
       {caution && !error ? <FieldMessage kind="caution" text={caution} /> : null}
-      {suggestedUnitLabel ? (
+      {unitLabel && suggestion ? (
         <Button
-          label={t('field.useUnit', { quantity: appendUnit(entry, suggestedUnitLabel) })}
+          label={t('field.useUnit', { quantity: suggestion })}
           variant="soft"
           isSmall
           className="self-end"
-          onPress={() => session.reinterpretUnit(inputKey, suggestedUnitLabel)}
+          onPress={() => session.reinterpretUnit(inputKey, unitLabel)}
         />
       ) : null}
-      {input.hint ? (
+    </>
+  );
+}
+
+/** Each part subscribes by itself, so that a key press renders only the text input. */
+export function KeypadField(props: KeypadFieldProps): ReactNode {
+  return (
+    <View className="gap-1.5 px-3.5 py-2">
+      <View className="flex-row items-center gap-2">
+        <FieldLabel {...props} />
+        <View className="w-[49%]">
+          <FieldInput {...props} />
+        </View>
+      </View>
+      <FieldFeedback inputKey={props.inputKey} />
+      {props.input.hint ? (
         <Text size="caption" color="muted">
-          {input.hint}
+          {props.input.hint}
         </Text>
       ) : null}
     </View>
