@@ -27,9 +27,8 @@ export const DATA_SOURCES: readonly DataSource[] = [
     title: 'Medicamentos',
     edition: 'dez. 2026',
     credit:
-      'Lista de preços da CMED/ANVISA, índice do Bulário Eletrônico e Vocabulário Controlado da ANVISA (2011). Sinônimos, correções de substâncias e parte das abreviaturas foram rotulados por um modelo de IA, sem revisão farmacêutica.',
-    terms:
-      'Dados públicos federais, sem licença específica. Vocabulário: uso não comercial, com crédito.',
+      'Lista de preços da CMED/ANVISA e índice do Bulário Eletrônico. Sinônimos, correções de substâncias e abreviaturas por extenso foram rotulados por um modelo de IA, sem revisão farmacêutica.',
+    terms: 'Dados públicos federais, sem licença específica.',
   },
   {
     title: 'Curvas da OMS',
