@@ -1,4 +1,4 @@
-import { foldText } from '@/domain/search/fold-text';
+import { foldText } from '@/domain/search/normalize-text';
 import { createCatalogueSearch } from '@/domain/search/search-catalogue';
 import type { ToolSummary } from '@/domain/tool/summary';
 

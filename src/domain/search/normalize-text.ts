@@ -1,13 +1,17 @@
 /**
- * Splits text into lower-case words without accents or punctuation.
+ * Lower-cases text and removes its accents.
  * Compatibility decomposition also turns subscripts into digits: "CHA₂DS₂" is "cha2ds2".
  */
-export function tokenizeText(text: string): string[] {
-  const foldedText = text
+export function foldText(text: string): string {
+  return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
-  return foldedText.match(/[a-z0-9]+/g) ?? [];
+}
+
+/** Splits text into folded words without punctuation. */
+export function tokenizeText(text: string): string[] {
+  return foldText(text).match(/[a-z0-9]+/g) ?? [];
 }
 
 /** "a", "e", "com" and "sem" are not among them: they tell one diagnosis from another. */

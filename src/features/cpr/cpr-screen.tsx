@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CPR_ID } from '@/features/catalogue/cpr-entries';
+import { cprSummary } from '@/domain/cpr/tool-summary';
 import { useRecordOpen } from '@/features/catalogue/use-record-open';
 import { ScreenAccessoryContext } from '@/ui/screen';
 import { showSnackbar } from '@/ui/snackbar';
@@ -17,7 +17,7 @@ export function CprScreen(): ReactNode {
   const isLoaded = useCodeState((state) => state.isLoaded);
   const isRunning = useIsCodeRunning();
   const [isSaving, setIsSaving] = useState(false);
-  useRecordOpen(CPR_ID);
+  useRecordOpen(cprSummary.id);
   // A choice made without starting must not carry over to the next patient.
   useEffect(() => session.clearDraftPatient, [session]);
 

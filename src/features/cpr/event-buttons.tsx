@@ -47,7 +47,7 @@ function EventButton({ type, icon, title, caption, isHighlighted }: EventButtonP
             font="strong"
             color={isHighlighted ? 'onPrimary' : 'text'}
             numberOfLines={1}
-            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.1}
             className="shrink"
           >
             {title}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CPR_ID } from '@/features/catalogue/cpr-entries';
+import { cprSummary } from '@/domain/cpr/tool-summary';
 import { FavouriteButton } from '@/features/catalogue/favourite-button';
 import { Icon } from '@/ui/icon';
 import { ScalePressable } from '@/ui/scale-pressable';
@@ -43,7 +43,7 @@ export function StartScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={t('title')}>
-        <FavouriteButton toolId={CPR_ID} />
+        <FavouriteButton toolId={cprSummary.id} />
       </ScreenHeader>
       <ScreenScrollView contentContainerClassName="grow gap-3 px-margin pb-4">
         <WriteFailureNotices />

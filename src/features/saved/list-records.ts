@@ -1,8 +1,8 @@
 import { type CodeLogSummary, describeCodeLogSummary } from '@/domain/cpr/summary';
+import { cprSummary } from '@/domain/cpr/tool-summary';
 import { type SavedRecord, sortNewestFirst } from '@/domain/saved/saved-record';
 import type { CalculationSummary } from '@/domain/tool/saved-calculation';
 import { findEntry } from '@/features/catalogue/catalogue';
-import { CPR_ID } from '@/features/catalogue/cpr-entries';
 import { listCodeLogSummaries } from '@/storage/code-logs';
 import type { Database } from '@/storage/database';
 import { listCalculationSummaries } from '@/storage/saved-calculations';
@@ -29,7 +29,7 @@ function describeCodeLog(summary: CodeLogSummary): SavedRecord {
   const { title, duration, outcome } = describeCodeLogSummary(summary);
   return {
     href: `/code-log/${encodeURIComponent(summary.id)}`,
-    toolId: CPR_ID,
+    toolId: cprSummary.id,
     title,
     valueText: Number.isFinite(summary.endedAtMs - summary.startedAtMs) ? duration : '—',
     remark: outcome,
