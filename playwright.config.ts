@@ -28,6 +28,12 @@ export default defineConfig({
       timeout: 600_000,
       use: { deviceScaleFactor: 1.5 },
     },
+    {
+      name: 'accessibility',
+      testDir: 'e2e/screenshots',
+      testMatch: '*.scenes.ts',
+      timeout: 600_000,
+    },
     { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 600_000 },
   ],
 });

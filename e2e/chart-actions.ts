@@ -1,6 +1,7 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { fillFields, selectOption } from './actions';
+import { openApp } from './open-app';
 
 const DRAG_STEP_COUNT = 10;
 
@@ -51,4 +52,10 @@ export async function touchAndDrag(page: Page, offset: { x: number; y: number })
       touchPoints: [{ x: start.x + offset.x * fraction, y: start.y + offset.y * fraction }],
     });
   }
+}
+
+export async function plotOneYearOldBoy(page: Page): Promise<void> {
+  await openApp(page, '/tool/growth');
+  await fillGrowth(page, 'Menino', { Meses: '12', Peso: '9,6' });
+  await expect(getChart(page)).toBeInViewport({ ratio: 1 });
 }
