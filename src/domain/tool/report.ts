@@ -108,14 +108,18 @@ function formatLines(lines: readonly ReportLine[]): string[] {
 export function replaceSpecialSigns(text: string): string {
   return text
     .replace(/[−–—]/g, '-')
+    .replace(/[“”]/g, '"')
     .replaceAll('≥', '>=')
     .replaceAll('≤', '<=')
+    .replaceAll('≈', '~')
+    .replaceAll('₂', '2')
+    .replaceAll('⁹', '^9')
     .replaceAll('\u00A0', ' ');
 }
 
 /** Formats report as plain text for the medical record. */
 export function formatReport(report: ToolReport): string {
-  const { secondaryValue } = report;
+  const { toolTitle, variant, secondaryValue } = report;
   const resultText = [
     appendUnit(report.valueText, report.unit),
     secondaryValue && appendUnit(secondaryValue.valueText, secondaryValue.unit),
@@ -125,7 +129,7 @@ export function formatReport(report: ToolReport): string {
     .join(' - ');
   const paragraphs = [
     [
-      report.variant ? `${report.toolTitle} (${report.variant})` : report.toolTitle,
+      variant && variant !== toolTitle ? `${toolTitle} (${variant})` : toolTitle,
       ...formatLines(report.inputs),
     ],
     [`${TOOL_STRINGS.result}: ${resultText}`, report.summary],

@@ -69,3 +69,18 @@ test('keeps each product of a sum together', () => {
 
   expect(splitIntoAddends(boxes).map(flattenBoxes)).toEqual(['A', '−0,24×B×C', '+6']);
 });
+
+test.each([
+  [{ value: 0.0325 }, 3, '0,0325×10'],
+  [{ value: 0.0325 }, 1, '0,033×10'],
+  [{ value: 56.94, decimals: 1 }, 1, '56,94×10'],
+  [{ value: 56.94, decimals: 1 }, 0, '56,9×10'],
+])('shows the digits of %j that a result with %d decimals needs', (term, decimals, expected) => {
+  const step = {
+    formula: 'a * 10',
+    terms: { a: { symbol: 'A', ...term } },
+    result: { value: term.value * 10, decimals },
+  };
+
+  expect(flattenBoxes(typesetFormula(step, 'values'))).toBe(expected);
+});

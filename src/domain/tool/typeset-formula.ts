@@ -1,8 +1,9 @@
 import { appendUnit, formatNumber, formatTrimmed } from '@/domain/numbers/format-number';
 import { removeFloatError, roundTo } from '@/domain/numbers/rounding';
 
+import { countExtraDecimals, formatTerm, getTerm } from './format-terms';
 import { type FormulaNode, type FunctionName, type Operator, parseFormula } from './formula';
-import type { FormulaStep, FormulaTerm, StepResult } from './steps';
+import type { FormulaStep, StepResult } from './steps';
 
 export const DELIMITER_SIGNS = {
   parentheses: { opening: '(', closing: ')' },
@@ -29,6 +30,7 @@ export type FormulaMode = 'symbols' | 'values';
 interface Scope {
   terms: FormulaStep['terms'];
   mode: FormulaMode;
+  extraDecimals: number;
   /** Exponents write a division with a slash rather than as a stacked fraction. */
   isExponent: boolean;
 }
@@ -42,10 +44,6 @@ const FUNCTION_SIGNS: Partial<Record<FunctionName, string>> = {
   max: 'máx',
   normalCdf: 'Φ',
 };
-
-export function formatTerm({ value, decimals }: FormulaTerm): string {
-  return decimals === undefined ? formatTrimmed(value) : formatNumber(value, decimals);
-}
 
 /** Formats the right-hand side of a step: "= 175" when exact, "≈ 143 mg/dL" when rounded. */
 export function formatStepResult({ value, decimals, unit }: StepResult): {
@@ -109,11 +107,10 @@ function typesetCall(name: FunctionName, operands: FormulaNode[], scope: Scope):
   return [{ type: 'text', text: FUNCTION_SIGNS[name] ?? name }, ...enclose(content)];
 }
 
-function typesetTerm(name: string, { terms, mode }: Scope): FormulaBox {
-  const term = terms[name];
-  if (!term) throw new ReferenceError(`terms has no entry for "${name}"`);
+function typesetTerm(name: string, { terms, mode, extraDecimals }: Scope): FormulaBox {
+  const term = getTerm(terms, name);
   if (mode === 'symbols') return { type: 'text', text: term.symbol };
-  return { type: 'text', text: formatTerm(term), isInput: term.isInput };
+  return { type: 'text', text: formatTerm(term, extraDecimals), isInput: term.isInput };
 }
 
 function typesetNode(node: FormulaNode, scope: Scope): FormulaBox[] {
@@ -136,10 +133,12 @@ function typesetNode(node: FormulaNode, scope: Scope): FormulaBox[] {
 }
 
 export function typesetFormula(
-  { formula, terms }: Pick<FormulaStep, 'formula' | 'terms'>,
+  { formula, terms, result }: Pick<FormulaStep, 'formula' | 'terms'> & { result?: StepResult },
   mode: FormulaMode,
 ): FormulaBox[] {
-  return typesetNode(parseFormula(formula), { terms, mode, isExponent: false });
+  const node = parseFormula(formula);
+  const extraDecimals = result && mode === 'values' ? countExtraDecimals(node, terms, result) : 0;
+  return typesetNode(node, { terms, mode, extraDecimals, isExponent: false });
 }
 
 /** Groups boxes into unbreakable runs. A line may break before an operator or after a separator. */

@@ -1,15 +1,18 @@
 import fc from 'fast-check';
 
 import { sumValues } from '@/domain/numbers/arithmetic';
+import { parseNumber } from '@/domain/numbers/parse-number';
 import { roundTo } from '@/domain/numbers/rounding';
+import { evaluateFormula } from '@/domain/tool/evaluate-formula';
 import { evaluateTool } from '@/domain/tool/evaluate-tool';
 import { createExampleForm } from '@/domain/tool/form';
+import { countExtraDecimals, formatTerm } from '@/domain/tool/format-terms';
+import { parseFormula } from '@/domain/tool/formula';
 import { formatReport } from '@/domain/tool/report';
 import { createSnapshot, restoreForm } from '@/domain/tool/saved-calculation';
 import { typesetFormula } from '@/domain/tool/typeset-formula';
 import { createFormArbitrary } from '@test/arbitrary-form';
 import { createForm, getOutcome } from '@test/evaluate';
-import { evaluateFormula } from '@test/evaluate-formula';
 import { loadTools } from '@test/load-tools';
 
 const SAMPLING = { seed: 20270108, numRuns: 400 };
@@ -18,7 +21,16 @@ const BROKEN_TEXT = /NaN|undefined|Infinity|\[object/;
 function recomputeStep(step) {
   return step.kind === 'sum'
     ? sumValues(step.addends.map(({ value }) => value))
-    : evaluateFormula(step);
+    : evaluateFormula(parseFormula(step.formula), (name) => step.terms[name].value);
+}
+
+function recomputeFromDisplayedTerms({ formula, terms, result }) {
+  const node = parseFormula(formula);
+  const extraDecimals = countExtraDecimals(node, terms, result);
+  const value = evaluateFormula(node, (name) =>
+    Number(parseNumber(formatTerm(terms[name], extraDecimals), { hasThousands: true })),
+  );
+  return roundTo(value, result.decimals);
 }
 
 describe.each(loadTools(require))('$id', (tool) => {
@@ -71,6 +83,26 @@ describe.each(loadTools(require))('$id', (tool) => {
       .find((step) => step.result && !(Math.abs(recomputeStep(step) - step.result.value) < 1e-5));
 
     expect(wrongStep).toBeUndefined();
+  });
+
+  test('displays operands precise enough to give the displayed result of their step', () => {
+    const wrongStep = results
+      .flatMap((result) => result.steps)
+      .filter(({ kind }) => kind === 'formula')
+      .find(
+        (step) =>
+          recomputeFromDisplayedTerms(step) !== roundTo(step.result.value, step.result.decimals),
+      );
+
+    expect(wrongStep).toBeUndefined();
+  });
+
+  test('copies only characters that Latin-1 can store', () => {
+    for (const { form, evaluation } of completeCases) {
+      expect(formatReport(createSnapshot(tool, form, evaluation).report)).not.toMatch(
+        /[\u0100-\uFFFF]/,
+      );
+    }
   });
 
   test('reaches the displayed value in one of its steps', () => {
