@@ -1,7 +1,7 @@
 import type { RangeBand } from '@/domain/tool/bands';
 import { defineScore } from '@/domain/tool/define-score';
 import type { InputValues } from '@/domain/tool/inputs';
-import type { ToolResult } from '@/domain/tool/result';
+import type { Notice, ToolResult } from '@/domain/tool/result';
 import type { ScoreTally } from '@/domain/tool/score';
 
 import { GLASGOW_INPUTS, NOT_TESTABLE, VARIANT_LABELS } from './inputs';
@@ -14,6 +14,11 @@ const BANDS: RangeBand[] = [
   { min: 9, label: 'Moderado', severity: 'warning', rangeText: '9 a 12' },
   { min: 13, label: 'Leve', severity: 'normal', rangeText: '13 a 15' },
 ];
+
+const PUPIL_NOTICE: Notice = {
+  severity: 'warning',
+  text: 'Pupila sem reação à luz é sinal de alarme, qualquer que seja o total.',
+};
 
 function listComponents(values: GlasgowValues): (string | undefined)[] {
   return [values.eye, values.verbal ?? values.infantVerbal, values.motor ?? values.infantMotor];
@@ -95,7 +100,10 @@ export const glasgowDefinition = defineScore({
     infantMotor: '5',
     unreactivePupilCount: '1',
   },
-  buildPreview: (values) => ({ summary: formatComponents(values) }),
+  buildPreview: (values) => ({
+    summary: formatComponents(values),
+    notices: Number(values.unreactivePupilCount) > 0 ? [PUPIL_NOTICE] : [],
+  }),
   describeTotal: (tally, values) => ({
     variant: VARIANT_LABELS[values.variant],
     ...describeComponents(tally, values),

@@ -76,3 +76,16 @@ test('names the infant form in the result', () => {
     variant: 'Lactente, até 2 anos',
   });
 });
+
+test.each([
+  ['0', 0],
+  ['1', 1],
+  ['2', 1],
+])(
+  'with %s unreactive pupils and a mild total, gives %d warning(s)',
+  (unreactivePupilCount, expectedCount) => {
+    const form = createForm(glasgowDefinition, { ...ENTRIES, unreactivePupilCount });
+
+    expect(evaluateTool(glasgowDefinition, form).preview.notices).toHaveLength(expectedCount);
+  },
+);

@@ -22,6 +22,7 @@ export const glasgowTool: Tool = {
     'rebaixamento',
     'pediátrica',
     'neurologia',
+    'Glasglow',
   ],
   getDefinition: () => glasgowDefinition,
 };

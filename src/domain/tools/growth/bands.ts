@@ -1,6 +1,8 @@
-import type { RangeBand } from '@/domain/tool/bands';
+import { Z_SCORE_DECIMALS } from '@/domain/curves/strings';
+import { roundTo } from '@/domain/numbers/rounding';
+import { type Classification, classifyValue, type RangeBand } from '@/domain/tool/bands';
 
-import { type Indicator, usesReference2007 } from './calculation';
+import { type Indicator, isImplausible, usesReference2007 } from './calculation';
 
 const UNDER_MINUS_3 = { min: -Infinity, severity: 'critical', rangeText: 'z < −3' } as const;
 const UNDER_MINUS_2 = { min: -3, severity: 'warning', rangeText: '−3 ≤ z < −2' } as const;
@@ -76,4 +78,19 @@ export function getBands(indicator: Indicator, ageDays: number): RangeBand[] {
         ? SCHOOL_AGE_BMI_BANDS
         : UNDER_FIVE_BODY_MASS_BANDS;
   }
+}
+
+/** Returns undefined for an implausible z-score that would otherwise read as adequate. */
+export function classifyZScore(
+  indicator: Indicator,
+  ageDays: number,
+  zScore: number,
+): Classification | undefined {
+  const classification = classifyValue(
+    getBands(indicator, ageDays),
+    roundTo(zScore, Z_SCORE_DECIMALS),
+  );
+  const isMisleading =
+    classification.band.severity === 'normal' && isImplausible(indicator, zScore);
+  return isMisleading ? undefined : classification;
 }

@@ -16,7 +16,7 @@ import {
 } from '@/domain/tool/result';
 
 import { calculateAge, requiresAgeDays } from './age';
-import { getBands } from './bands';
+import { classifyZScore, getBands } from './bands';
 import {
   type Child,
   coversAge,
@@ -128,7 +128,8 @@ function buildResult(values: GrowthValues, { units }: ToolContext): Outcome<Char
     result: {
       title: INDICATOR_LABELS[indicator],
       variant: age.correctionDays > 0 ? GROWTH_STRINGS.describeCorrectedVariant(ageText) : ageText,
-      ...presentValue(score.zScore, Z_SCORE_DECIMALS, getBands(indicator, age.days)),
+      ...presentValue(score.zScore, Z_SCORE_DECIMALS),
+      classification: classifyZScore(indicator, age.days, score.zScore),
       valueText: formatZScore(score.zScore),
       unit: GROWTH_STRINGS.zScoreUnit,
       summary: describeScore(indicator, score, getMeasurementUnit(indicator, units)),

@@ -1,17 +1,10 @@
 import type { LmsScore } from '@/domain/curves/lms';
-import {
-  formatMeasurement,
-  formatPercentile,
-  formatZScore,
-  Z_SCORE_DECIMALS,
-} from '@/domain/curves/strings';
+import { formatMeasurement, formatPercentile, formatZScore } from '@/domain/curves/strings';
 import { formatSigned } from '@/domain/numbers/format-number';
-import { roundTo } from '@/domain/numbers/rounding';
-import { findBand } from '@/domain/tool/bands';
 import type { ToolContext } from '@/domain/tool/definition';
 import type { DetailRow, Notice, ToolResult } from '@/domain/tool/result';
 
-import { getBands } from './bands';
+import { classifyZScore } from './bands';
 import {
   type Child,
   hasImplausiblePosition,
@@ -34,7 +27,7 @@ function buildDetailRow(
   units: ToolContext['units'],
 ): DetailRow {
   const { indicator, measurement, zScore, percentile } = score;
-  const band = findBand(getBands(indicator, ageDays), roundTo(zScore, Z_SCORE_DECIMALS));
+  const band = classifyZScore(indicator, ageDays, zScore)?.band;
   return {
     label: INDICATOR_LABELS[indicator],
     caption: GROWTH_STRINGS.describeDetail(
@@ -43,7 +36,7 @@ function buildDetailRow(
     ),
     valueText: formatZScore(zScore),
     unit: GROWTH_STRINGS.zScoreUnit,
-    status: { label: band.shortLabel ?? band.label, severity: band.severity },
+    status: band && { label: band.shortLabel ?? band.label, severity: band.severity },
   };
 }
 

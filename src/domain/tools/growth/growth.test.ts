@@ -111,6 +111,18 @@ describe('WHO method', () => {
     expect(scoreBoy({ weightKg: '96' }).summary).toMatch('improvável');
   });
 
+  test('does not call an implausible height adequate', () => {
+    const entries = { indicator: 'lengthHeightForAge', lengthHeightCm: '175' };
+
+    expect(scoreBoy(entries).classification).toBeUndefined();
+  });
+
+  test('keeps the critical band of an implausibly low weight', () => {
+    expect(scoreBoy({ weightKg: '4' }).classification.band.label).toBe(
+      'Muito baixo peso para a idade',
+    );
+  });
+
   test('warns of an implausible height behind a plausible BMI', () => {
     const { notices } = scoreBoy({ indicator: 'bmiForAge', weightKg: '13', lengthHeightCm: '95' });
 

@@ -22,6 +22,9 @@ export const growthTool: Tool = {
     'antropometria',
     'desnutrição',
     'Caderneta da Criança',
+    'PC',
+    'percentil',
+    'idade corrigida',
   ],
   getDefinition: () => growthDefinition,
 };

@@ -106,7 +106,7 @@ export const GROWTH_GUIDE: ToolGuide = {
     'A Caderneta classifica o PC até os 2\u00A0anos. Aqui, os mesmos limites seguem até os 5.',
   ],
   references: [
-    'World Health Organization. WHO Child Growth Standards: methods and development, 2006 e 2007.',
+    'Organização Mundial da Saúde. WHO Child Growth Standards: methods and development, 2006 e 2007.',
     'de Onis M et al. Bull World Health Organ 2007;85:660-7.',
     'Ministério da Saúde. Norma Técnica do SISVAN, 2011.',
     'Ministério da Saúde. Caderneta da Criança, 2ª ed., 2020.',

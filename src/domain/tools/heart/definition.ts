@@ -1,3 +1,4 @@
+import { ISCHAEMIA_NOTICE } from '@/domain/cardiology/ischaemia-notice';
 import { defineScore } from '@/domain/tool/define-score';
 import type { Inputs } from '@/domain/tool/inputs';
 import {
@@ -9,6 +10,8 @@ import {
 import { createLevel, GRADED_ITEM } from '@/domain/tool/score';
 
 import { HEART_GUIDE } from './strings';
+
+const MODERATE_RISK_POINTS = 4;
 
 const INPUTS = {
   history: {
@@ -76,7 +79,13 @@ const EVENT_RISK: RiskTable<RiskBand> = {
   cohort: 'Dor torácica em emergências holandesas (Backus, 2013)',
   rows: [
     { min: 0, label: 'Baixo risco', severity: 'normal', rangeText: '0 a 3', rateText: '1,7%' },
-    { min: 4, label: 'Risco moderado', severity: 'warning', rangeText: '4 a 6', rateText: '16,6%' },
+    {
+      min: MODERATE_RISK_POINTS,
+      label: 'Risco moderado',
+      severity: 'warning',
+      rangeText: '4 a 6',
+      rateText: '16,6%',
+    },
     { min: 7, label: 'Alto risco', severity: 'critical', rangeText: '7 a 10', rateText: '50,1%' },
   ],
 };
@@ -87,5 +96,11 @@ export const heartDefinition = defineScore({
   bands: listRiskBands(EVENT_RISK),
   guide: HEART_GUIDE,
   exampleInputs: { history: '1', ecg: '1', age: '1', riskFactors: '2', troponin: '0' },
-  describeTotal: (tally) => describeRisk(tally, EVENT_RISK),
+  describeTotal(tally, { ecg, troponin }) {
+    const hasIschaemia = ecg === '2' || troponin !== '0';
+    return {
+      ...describeRisk(tally, EVENT_RISK),
+      notices: hasIschaemia && tally.totalPoints < MODERATE_RISK_POINTS ? [ISCHAEMIA_NOTICE] : [],
+    };
+  },
 });

@@ -29,3 +29,16 @@ test('gives known atherosclerotic disease the two risk factor points', () => {
     getResult(heartDefinition, { ...entries, riskFactors: 'atheroscleroticDisease' }).value,
   ).toBe(2);
 });
+
+test.each([
+  [{ troponin: '1' }, 1],
+  [{ ecg: '2' }, 1],
+  [{ ecg: '1' }, 0],
+  [{ ecg: '2', troponin: '2' }, 0],
+])('with only %j, warns %d time(s) that a low total hides ischaemia', (entries, expectedCount) => {
+  const zeroEntries = { history: '0', ecg: '0', age: '0', riskFactors: '0', troponin: '0' };
+
+  expect(getResult(heartDefinition, { ...zeroEntries, ...entries }).notices).toHaveLength(
+    expectedCount,
+  );
+});

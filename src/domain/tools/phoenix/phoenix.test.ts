@@ -119,3 +119,9 @@ test('refuses a diastolic pressure that reaches the systolic', () => {
     },
   );
 });
+
+test('says why a systolic pressure alone does not score', () => {
+  expect(getNoticeText({ systolicMmHg: '50' })).toContain(
+    'só pontua com a sistólica e a diastólica',
+  );
+});

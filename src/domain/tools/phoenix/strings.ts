@@ -42,7 +42,8 @@ export const PHOENIX_STRINGS = {
   invertedPressures: 'A diastólica deve ser menor que a sistólica.',
   needsMeasurement: 'Informe ao menos uma medida',
   needsRatio:
-    'Com suporte respiratório, a oxigenação só pontua com a FiO₂ e mais a PaO₂ ou uma SpO₂ de até 97%.',
+    'Com suporte respiratório, a oxigenação só pontua com a FiO₂ acompanhada da PaO₂ ou de uma SpO₂ de até 97%.',
+  needsBothPressures: 'A pressão só pontua com a sistólica e a diastólica, ou com a PAM medida.',
   shockNotExcluded: 'Faltam dados cardiovasculares: o choque séptico não está excluído.',
   describeMissing: (names: string): string => `Sem medida: ${names}`,
   unmeasuredScoresZero: 'O que não foi medido vale 0, e o total real pode ser maior.',

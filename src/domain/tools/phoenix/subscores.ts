@@ -71,5 +71,11 @@ export function buildPhoenixNotices(patient: PhoenixPatient, score: PhoenixScore
   if (patient.respiratorySupport && unmeasured.includes('oxygenation')) {
     texts.push(PHOENIX_STRINGS.needsRatio);
   }
+  if (
+    (patient.systolicMmHg ?? patient.diastolicMmHg) &&
+    unmeasured.includes('meanArterialPressure')
+  ) {
+    texts.push(PHOENIX_STRINGS.needsBothPressures);
+  }
   return texts.map((text) => ({ severity: 'warning', text }));
 }

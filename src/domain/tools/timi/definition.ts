@@ -1,3 +1,4 @@
+import { ISCHAEMIA_NOTICE } from '@/domain/cardiology/ischaemia-notice';
 import type { RangeBand } from '@/domain/tool/bands';
 import { defineScore } from '@/domain/tool/define-score';
 import { createRowsByTotal, describeRisk, type RiskTable } from '@/domain/tool/risk-table';
@@ -39,9 +40,16 @@ const RISK_TABLES = {
   },
 } satisfies Record<string, RiskTable>;
 
+const INTERMEDIATE_RISK_POINTS = 3;
+
 const NSTEMI_BANDS: RangeBand[] = [
   { min: 0, label: 'Baixo risco', severity: 'normal', rangeText: '0 a 2' },
-  { min: 3, label: 'Risco intermediário', severity: 'warning', rangeText: '3 a 4' },
+  {
+    min: INTERMEDIATE_RISK_POINTS,
+    label: 'Risco intermediário',
+    severity: 'warning',
+    rangeText: '3 a 4',
+  },
   { min: 5, label: 'Alto risco', severity: 'critical', rangeText: '5 a 7' },
 ];
 
@@ -63,9 +71,15 @@ export const timiDefinition = defineScore({
     stemiCriteria: 'heartRateOver100,anteriorStElevationOrLbbb',
   },
   selectBands: ({ variant }) => (variant === 'stemi' ? STEMI_BANDS : NSTEMI_BANDS),
-  describeTotal: (tally, { variant }) => ({
-    variant: VARIANT_LABELS[variant],
-    ...describeRisk(tally, RISK_TABLES[variant]),
-    ...(variant === 'stemi' && { summary: 'Em 30 dias, em tratados com fibrinolítico' }),
-  }),
+  describeTotal(tally, { variant, nstemiCriteria = [] }) {
+    const hasIschaemia =
+      nstemiCriteria.includes('stDeviation') || nstemiCriteria.includes('elevatedCardiacMarkers');
+    return {
+      variant: VARIANT_LABELS[variant],
+      ...describeRisk(tally, RISK_TABLES[variant]),
+      ...(variant === 'stemi' && { summary: 'Em 30 dias, em tratados com fibrinolítico' }),
+      notices:
+        hasIschaemia && tally.totalPoints < INTERMEDIATE_RISK_POINTS ? [ISCHAEMIA_NOTICE] : [],
+    };
+  },
 });

@@ -74,3 +74,15 @@ describe('with ST elevation', () => {
     });
   });
 });
+
+test.each([
+  ['elevatedCardiacMarkers', 1],
+  ['ageAtLeast65,stDeviation', 1],
+  ['ageAtLeast65', 0],
+  ['ageAtLeast65,stDeviation,elevatedCardiacMarkers', 0],
+])(
+  'with %s, warns %d time(s) that a low total hides ischaemia',
+  (nstemiCriteria, expectedCount) => {
+    expect(getResult(timiDefinition, { nstemiCriteria }).notices).toHaveLength(expectedCount);
+  },
+);

@@ -29,8 +29,16 @@ const ORIGINAL_BANDS: RangeBand[] = [
   },
 ];
 
-const FERRES_BANDS: RangeBand[] = [
-  { min: 0, label: 'Leve', severity: 'normal', rangeText: '0 a 3' },
+const MILD_BAND: RangeBand = { min: 0, label: 'Leve', severity: 'normal', rangeText: '0 a 3' };
+
+const ALARMING_MILD_BAND: RangeBand = {
+  ...MILD_BAND,
+  label: 'Total baixo, com sinal de alarme',
+  shortLabel: 'Sinal de alarme',
+  severity: 'warning',
+};
+
+const UPPER_FERRES_BANDS: RangeBand[] = [
   { min: 4, label: 'Moderada', severity: 'warning', rangeText: '4 a 7' },
   { min: 8, label: 'Grave', severity: 'critical', rangeText: '8 a 14' },
 ];
@@ -47,6 +55,14 @@ function listAlarmSigns(values: WoodDownesValues): string[] {
   return ALARM_SIGNS.filter(({ key, minPoints }) => Number(values[key] ?? 0) >= minPoints).map(
     ({ name }) => name,
   );
+}
+
+function selectBands(values: WoodDownesValues): RangeBand[] {
+  if (values.variant !== 'ferres') return ORIGINAL_BANDS;
+  return [
+    listAlarmSigns(values).length > 0 ? ALARMING_MILD_BAND : MILD_BAND,
+    ...UPPER_FERRES_BANDS,
+  ];
 }
 
 function buildAlarmNotices(values: WoodDownesValues): Notice[] {
@@ -82,7 +98,7 @@ export const woodDownesDefinition = defineScore({
     airEntry: '1',
     cyanosis: '0',
   },
-  selectBands: ({ variant }) => (variant === 'ferres' ? FERRES_BANDS : ORIGINAL_BANDS),
+  selectBands,
   buildPreview: (values) => ({ notices: buildAlarmNotices(values) }),
   describeTotal: ({ totalPoints }, values) => ({
     variant: VARIANT_LABELS[values.variant],

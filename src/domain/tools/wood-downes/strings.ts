@@ -11,7 +11,7 @@ export const WOOD_DOWNES_GUIDE: ToolGuide = {
     'Não é o escore de Downes do recém-nascido.',
   ],
   references: [
-    'Wood DW, Downes JJ, Lecks HI. Am J Dis Child 1972;123:227-8.',
-    'Modificação de Ferrés, conforme Crimer. Evidencia 2017;20(1).',
+    'Wood DW et al. Am J Dis Child 1972;123:227-8.',
+    'Modificação de Ferrés, citada em: Crimer. Evidencia 2017;20(1).',
   ],
 };

@@ -4,6 +4,8 @@ import { getBandAtTotal, getResultAtTotal } from '@test/scores';
 
 import { woodDownesDefinition } from './definition';
 
+const NO_ALARM_ENTRIES = { airEntry: '0', cyanosis: '0' };
+
 function listNotices(entries) {
   return evaluateTool(woodDownesDefinition, createForm(woodDownesDefinition, entries)).preview
     .notices;
@@ -26,9 +28,12 @@ test.each([
   [8, 'Grave'],
   [14, 'Grave'],
 ])('classifies a Ferrés total of %d as %s', (totalPoints, expectedBand) => {
-  expect(getBandAtTotal(woodDownesDefinition, totalPoints, { variant: 'ferres' })).toBe(
-    expectedBand,
-  );
+  expect(
+    getBandAtTotal(woodDownesDefinition, totalPoints, {
+      variant: 'ferres',
+      ...(totalPoints <= 3 && NO_ALARM_ENTRIES),
+    }),
+  ).toBe(expectedBand);
 });
 
 test.each([
@@ -61,3 +66,12 @@ test('warns in the card when a silent chest leaves the total mild', () => {
     getResultAtTotal(woodDownesDefinition, 3, { variant: 'ferres', airEntry: '3' }).summary,
   ).toContain('sinal de alarme');
 });
+
+test.each([{ airEntry: '3' }, { cyanosis: '1' }])(
+  'does not call a total of 3 mild with %j',
+  (entries) => {
+    expect(getBandAtTotal(woodDownesDefinition, 3, { variant: 'ferres', ...entries })).toBe(
+      'Total baixo, com sinal de alarme',
+    );
+  },
+);
