@@ -15,9 +15,14 @@ export function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
+/** Formats the local calendar date as dd/mm. */
+export function formatDayAndMonth(date: Date): string {
+  return `${padTwoDigits(date.getDate())}/${padTwoDigits(date.getMonth() + 1)}`;
+}
+
 /** Formats the local calendar date as dd/mm/aaaa. */
 export function formatDate(date: Date): string {
-  return `${padTwoDigits(date.getDate())}/${padTwoDigits(date.getMonth() + 1)}/${date.getFullYear()}`;
+  return `${formatDayAndMonth(date)}/${date.getFullYear()}`;
 }
 
 /** Formats the local clock time as hh:mm. */

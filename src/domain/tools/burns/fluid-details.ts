@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-import { formatDate, formatTime, MINUTES_PER_HOUR } from '@/domain/dates/date-text';
+import { formatDayAndMonth, formatTime, MINUTES_PER_HOUR } from '@/domain/dates/date-text';
 import { formatNumber, formatQuantity, formatTrimmed } from '@/domain/numbers/format-number';
 import type { DetailGroup, DetailRow } from '@/domain/tool/result';
 
@@ -15,18 +15,16 @@ import {
 } from './fluids';
 import type { Burn } from './severity';
 
-const DAY_SUFFIXES: Record<number, string> = { [-1]: ' de ontem', 0: '', 1: ' de amanhã' };
-
 /** Returns the moment offsetHours after now, to the minute. */
 export function addHoursToNow(now: Date, offsetHours: number): Date {
   return addMinutes(now, Math.round(offsetHours * MINUTES_PER_HOUR));
 }
 
-/** Describes the clock time offsetHours after now, with its day when that is not today. */
+/** Describes the clock time offsetHours after now. Another day is dated, since the text is saved. */
 export function describeClockTime(now: Date, offsetHours: number): string {
   const moment = addHoursToNow(now, offsetHours);
   const daySuffix =
-    DAY_SUFFIXES[differenceInCalendarDays(moment, now)] ?? ` de ${formatDate(moment)}`;
+    differenceInCalendarDays(moment, now) === 0 ? '' : ` de ${formatDayAndMonth(moment)}`;
   return `${formatTime(moment)}${daySuffix}`;
 }
 
@@ -55,6 +53,7 @@ function buildScheduleRows(plan: FluidPlan, now: Date): DetailRow[] {
     '2ª metade, em 16 h',
     plan.secondPhaseMlPerHour,
   );
+  const nominalSecondPhaseRow = { ...secondPhaseRow, caption: 'Vazão nominal da 2ª metade' };
   const givenCaption = `Descontados ${formatQuantity(plan.fluidGivenMl, 'mL')} já infundidos`;
   const firstHalfOwedRow = createVolumeRow(
     'Falta da 1ª metade',
@@ -86,12 +85,14 @@ function buildScheduleRows(plan: FluidPlan, now: Date): DetailRow[] {
       ];
     case 'firstPhaseGiven':
       return plan.totalRemainingMl > 0
-        ? [createVolumeRow(firstDeadline, 'Restante da 1ª metade', 0), secondPhaseRow, totalOwedRow]
+        ? [
+            createVolumeRow(firstDeadline, 'Restante da 1ª metade', 0),
+            nominalSecondPhaseRow,
+            totalOwedRow,
+          ]
         : [totalOwedRow];
     case 'secondPhase':
-      return plan.totalRemainingMl > 0
-        ? [{ ...secondPhaseRow, caption: 'Vazão nominal da 2ª metade' }, totalOwedRow]
-        : [totalOwedRow];
+      return plan.totalRemainingMl > 0 ? [nominalSecondPhaseRow, totalOwedRow] : [totalOwedRow];
     case 'expired':
       return [createVolumeRow('Previsto nas primeiras 24 h', 'Período encerrado', plan.totalMl)];
   }

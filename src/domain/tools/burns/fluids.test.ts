@@ -20,7 +20,7 @@ test('shows the coefficient and the weight beside the 24 h volume', () => {
 });
 
 test('spreads the rest of the first half over the hours left since the burn', () => {
-  expect(listScheduleRows({})).toEqual(['Até 15:41: 535 mL/h', 'Até 07:41 de amanhã: 232 mL/h']);
+  expect(listScheduleRows({})).toEqual(['Até 15:41: 535 mL/h', 'Até 07:41 de 09/01: 232 mL/h']);
 });
 
 test('gives two volumes and no deadline without the time of the burn', () => {
@@ -51,7 +51,7 @@ test('shows the nominal rate with under one hour left', () => {
 
 test('shows the second rate and the volume owed from 8 h', () => {
   expect(listScheduleRows({ timeSinceBurnHours: '8' })).toEqual([
-    'Até 01:41 de amanhã: 232 mL/h',
+    'Até 01:41 de 09/01: 232 mL/h',
     'Falta do volume de 24 h: 6.920 mL',
   ]);
 });
@@ -120,5 +120,25 @@ test('questions a weight that does not fit the age', () => {
 test('notes that a small burn is under the threshold for formal resuscitation', () => {
   expect(calculatePatient({ marks: 'front.anteriorTrunk:1:0' }).notices[0].text).toContain(
     '20% de SCQ',
+  );
+});
+
+test.each([
+  ['2', [expect.stringContaining('não em litros')]],
+  ['0', []],
+])('checks whether an infused volume of %s was typed in litres', (fluidGivenMl, expectedTexts) => {
+  expect(calculatePatient({ fluidGivenMl }).notices.map(({ text }) => text)).toEqual(expectedTexts);
+});
+
+test('calls the second rate nominal when part of the second half has been given', () => {
+  expect(calculatePatient({ fluidGivenMl: '7000' }).output.fluids.group.rows[1]).toMatchObject({
+    valueText: '232',
+    caption: 'Vazão nominal da 2ª metade',
+  });
+});
+
+test('states the unrounded area that the volume uses', () => {
+  expect(calculatePatient({ marks: 'front.rightHand:1:0' }).steps[0].note).toBe(
+    'A reposição usa o total sem arredondar, 1,25%.',
   );
 });

@@ -18,6 +18,8 @@ const PLAUSIBLE_WEIGHT_KG: Record<AgeColumn, [min: number, max: number]> = {
   adult: [30, 200],
 };
 
+const MIN_PLAUSIBLE_FLUID_ML = 10;
+
 const STAGE_WARNINGS: Partial<Record<FluidStage, string>> = {
   firstPhaseLate:
     'Resta pouco tempo para a 1ª metade, e a vazão mostrada é a nominal. Não compense o atraso de uma vez: ajuste pela diurese.',
@@ -34,6 +36,13 @@ export function buildFluidNotices({ ageColumn, area }: Burn, plan: FluidPlan): N
     notices.push({
       severity: 'warning',
       text: 'Peso incomum para a faixa etária. Confira os dois.',
+    });
+  }
+
+  if (plan.fluidGivenMl > 0 && plan.fluidGivenMl < MIN_PLAUSIBLE_FLUID_ML) {
+    notices.push({
+      severity: 'warning',
+      text: 'O volume já infundido é em mL, não em litros: 2\u00A0L são 2.000\u00A0mL.',
     });
   }
 

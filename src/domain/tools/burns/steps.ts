@@ -9,7 +9,7 @@ import {
   isSmallChild,
   splitMaintenanceWeight,
 } from './fluids';
-import type { Burn } from './severity';
+import { type Burn, roundPercent } from './severity';
 import { DEPTH_LABELS, describeFraction, describeRegion } from './strings';
 
 function listAreaAddends(area: BurnedArea): Addend[] {
@@ -29,6 +29,10 @@ export function buildAreaStep(area: BurnedArea): SumStep {
       'No diagrama, cada região vale a fração queimada × o seu percentual na tabela de Lund-Browder para a idade.',
     addends: listAreaAddends(area),
     result: { value: area.tbsaPercent, decimals: 1, unit: '%' },
+    note:
+      roundPercent(area.tbsaPercent) === area.tbsaPercent
+        ? undefined
+        : `A reposição usa o total sem arredondar, ${formatQuantity(area.tbsaPercent, '%', 4)}.`,
   };
 }
 

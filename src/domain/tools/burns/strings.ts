@@ -49,10 +49,12 @@ export const BURNS_GUIDE: ToolGuide = {
   ],
   references: [
     'Lund CC, Browder NC. Surg Gynecol Obstet 1944;79:352-8.',
-    'Lundin K, Alsbjørn B. Burns 2013;39(4):819-20.',
-    'Baxter CR, Shires T. Ann N Y Acad Sci 1968;150(3):874-94.',
-    'Holliday MA, Segar WE. Pediatrics 1957;19(5):823-32.',
-    'American College of Surgeons. ATLS, 10ª e 11ª edições. American Burn Association. ABLS.',
-    'Ministério da Saúde. SIGTAP, 2025; Cartilha para tratamento de emergência das queimaduras, 2012.',
+    'Lundin K, Alsbjørn B. Burns 2013;39:819-20.',
+    'Baxter CR, Shires T. Ann N Y Acad Sci 1968;150:874-94.',
+    'Holliday MA, Segar WE. Pediatrics 1957;19:823-32.',
+    'American College of Surgeons. ATLS, 10ª e 11ª edições.',
+    'American Burn Association. ABLS.',
+    'Ministério da Saúde. SIGTAP, 2025.',
+    'Ministério da Saúde. Cartilha para tratamento de emergência das queimaduras, 2012.',
   ],
 };

@@ -72,3 +72,10 @@ test.each([
     expect(calculateDosingWeights('female', { weightKg, heightCm }).usualBasis).toBe(expected);
   },
 );
+
+test.each([
+  ['100', 'Pelo peso ideal: 73 · ajustado: 84\u00A0mL/min'],
+  ['70', 'Pelo peso ideal: 73\u00A0mL/min'],
+])('at %s kg, summarizes the other weights as clearances', (weightKg, expectedSummary) => {
+  expect(getClearance({ weightKg, heightCm: '177,8' }).summary).toBe(expectedSummary);
+});

@@ -1,4 +1,4 @@
-import { formatNumber, formatQuantity } from '@/domain/numbers/format-number';
+import { appendUnit, formatNumber, formatQuantity } from '@/domain/numbers/format-number';
 import { buildClearanceRow, compareEquations, summarizeRows } from '@/domain/renal/comparison';
 import { calculateCockcroftGault, type RenalPatient } from '@/domain/renal/equations';
 import { RENAL_INPUTS } from '@/domain/renal/inputs';
@@ -60,6 +60,16 @@ function buildWeightGroup(
   };
 }
 
+function summarizeDosingWeights(
+  patient: RenalPatient,
+  { weightsKg: { ideal, adjusted } }: DosingWeights,
+): string {
+  const formatClearance = (weightKg: number): string =>
+    formatNumber(calculateCockcroftGault(patient, weightKg));
+  const adjustedText = adjusted === undefined ? '' : ` · ajustado: ${formatClearance(adjusted)}`;
+  return appendUnit(`Pelo peso ideal: ${formatClearance(ideal)}${adjustedText}`, CLEARANCE_UNIT);
+}
+
 function buildObesityNotices(
   patient: RenalPatient,
   { weightsKg, bmiKgM2 }: DosingWeights,
@@ -91,7 +101,7 @@ function buildResult({ weightKg, heightCm, ...patient }: InputValues<typeof inpu
     status: 'complete',
     result: {
       ...result,
-      summary: summarizeRows(weightGroup.rows.filter(({ label }) => label !== result.variant)),
+      summary: summarizeDosingWeights(patient, dosingWeights),
       notices: buildObesityNotices(patient, dosingWeights),
       details: [weightGroup, ...result.details],
       steps: [...result.steps, ...buildWeightSteps(patient.sex, dosingWeights)],

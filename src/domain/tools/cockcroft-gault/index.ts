@@ -11,7 +11,7 @@ export const cockcroftGaultTool: Tool = {
   categories: ['renal', 'lab'],
   synonyms: [
     'TFG',
-    'clearance',
+    'clearance de creatinina',
     'ClCr',
     'CrCl',
     'depuração de creatinina',
@@ -21,6 +21,8 @@ export const cockcroftGaultTool: Tool = {
     'peso ideal',
     'peso ajustado',
     'rim',
+    'clearence',
+    'Cockroft',
   ],
   getDefinition: () => cockcroftGaultDefinition,
 };

@@ -29,7 +29,7 @@ export const COCKCROFT_GAULT_GUIDE: ToolGuide = {
     ...CREATININE_LIMITATIONS,
   ],
   references: [
-    'Cockcroft DW, Gault MH. Nephron 1976;16(1):31-41.',
+    'Cockcroft DW, Gault MH. Nephron 1976;16:31-41.',
     'Devine BJ. Drug Intell Clin Pharm 1974;8:650-5.',
   ],
 };

@@ -25,7 +25,8 @@ const inputs = {
     cautions: [
       {
         below: 6,
-        message: 'Valor muito baixo. Confira se é o cálcio total: o iônico não se corrige.',
+        message:
+          'Valor muito baixo. Confira a unidade e se é o cálcio total: o iônico não se corrige.',
       },
       { above: 15, message: UNUSUAL_LAB_VALUE_MESSAGE },
     ],

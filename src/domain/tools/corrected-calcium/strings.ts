@@ -11,5 +11,5 @@ export const CORRECTED_CALCIUM_GUIDE: ToolGuide = {
     'Não considera o pH, que muda a ligação do cálcio à albumina, nem as paraproteínas.',
     'Com albumina muito baixa, tende a superestimar o cálcio e pode esconder uma hipocalcemia.',
   ],
-  references: ['Payne RB et al. Br Med J 1973;4(5893):643-6.'],
+  references: ['Payne RB et al. Br Med J 1973;4:643-6.'],
 };

@@ -26,8 +26,13 @@ const MAX_AGE_DAYS = 45 * DAYS_PER_WEEK;
 type GestationValues = InputValues<typeof gestationInputs>;
 
 function checkValues({ lmpDate, scanDate }: Partial<GestationValues>): InvalidOutcome | undefined {
-  if (!lmpDate || !scanDate || scanDate > lmpDate) return undefined;
-  return { status: 'invalid', errors: { scanDate: GESTATION_STRINGS.scanBeforeLmp } };
+  if (!lmpDate || !scanDate) return undefined;
+  const menstrualAgeDays = calculateAgeDays(createLmpDating(lmpDate), scanDate);
+  if (menstrualAgeDays <= 0)
+    return { status: 'invalid', errors: { scanDate: GESTATION_STRINGS.scanBeforeLmp } };
+  if (menstrualAgeDays > MAX_AGE_DAYS)
+    return { status: 'invalid', errors: { lmpDate: GESTATION_STRINGS.lmpLongBeforeScan } };
+  return undefined;
 }
 
 function readScan({ scanDate, scanWeeks, scanDays }: GestationValues): Dating | undefined {

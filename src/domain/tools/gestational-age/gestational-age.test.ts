@@ -125,3 +125,11 @@ test('dates each milestone and marks those reached', () => {
     [42, '29/12/2025', false],
   ]);
 });
+
+test('refuses a last period in the wrong year instead of redating by the scan', () => {
+  const entries = { ...LMP, ...SCAN, method: 'both', lmpDate: '10/03/2024' };
+
+  expect(getOutcome(definition, entries).errors).toEqual({
+    lmpDate: 'Da DUM ao exame são mais de 45 semanas. Confira o ano ou use só o ultrassom.',
+  });
+});

@@ -8,6 +8,7 @@ export const SOURCE_LABELS = { lmp: 'Pela DUM', ultrasound: 'Pelo ultrassom' };
 export const GESTATION_STRINGS = {
   title: 'Idade gestacional',
   scanBeforeLmp: 'O exame deve ser posterior à DUM.',
+  lmpLongBeforeScan: 'Da DUM ao exame são mais de 45 semanas. Confira o ano ou use só o ultrassom.',
   postTerm:
     'São 42 semanas ou mais. Confira as datas: se estiverem certas, a gestação é pós-termo.',
   describeEarlyReference: (startText: string): string =>
@@ -45,7 +46,7 @@ export const GESTATION_GUIDE: ToolGuide = {
     'Na fertilização in vitro, vale a data da transferência do embrião, e o ultrassom não a corrige.',
   ],
   references: [
-    'ACOG. Committee Opinion 700. Obstet Gynecol 2017;129(5):e150-4.',
-    'ACOG. Committee Opinion 579. Obstet Gynecol 2013;122(5):1139-40.',
+    'ACOG. Committee Opinion 700. Obstet Gynecol 2017;129:e150-4.',
+    'ACOG. Committee Opinion 579. Obstet Gynecol 2013;122:1139-40.',
   ],
 };

@@ -20,6 +20,7 @@ export const ldlTool: Tool = {
     'triglicerídeos',
     'não-HDL',
     'meta SBC',
+    'Friedwald',
   ],
   getDefinition: () => ldlDefinition,
 };

@@ -31,6 +31,7 @@ export const ldlInputs = {
     unitGroup: 'lipids',
     min: 10,
     max: 3000,
+    cautions: [{ below: 30, message: UNUSUAL_LAB_VALUE_MESSAGE }],
   },
   method: {
     kind: 'choice',

@@ -1,5 +1,6 @@
 import { loadFactorTables } from '@/data/ldl/factor-tables';
-import { findDetailRow, getOutcome, getResult } from '@test/evaluate';
+import { evaluateTool } from '@/domain/tool/evaluate-tool';
+import { createForm, findDetailRow, getOutcome, getResult } from '@test/evaluate';
 
 import { calculateNonHdl, lookUpMartinHopkinsFactor } from './calculation';
 import { ldlDefinition } from './definition';
@@ -168,4 +169,12 @@ describe('disagreement between Friedewald and Martin/Hopkins', () => {
       getResult(ldlDefinition, createEntries('220/45/180', { riskCategory: 'high' })).notices,
     ).toEqual([]);
   });
+});
+
+test('questions triglycerides of 12 mmol/L that are typed as mg/dL', () => {
+  const form = createForm(ldlDefinition, createEntries('260/40/12'));
+
+  expect(evaluateTool(ldlDefinition, form).readings.triglyceridesMgDl?.caution).toBe(
+    'Valor incomum. Confira o laudo e a unidade.',
+  );
 });

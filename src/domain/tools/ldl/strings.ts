@@ -44,11 +44,11 @@ export const LDL_GUIDE: ToolGuide = {
     'Em mmol/L, os valores são convertidos para mg/dL antes do cálculo. A forma TG/2,2 de Friedewald dá um resultado um pouco diferente.',
   ],
   references: [
-    'Friedewald WT et al. Clin Chem 1972;18(6):499-502.',
-    'Martin SS et al. JAMA 2013;310(19):2061-8.',
-    'Sajja A et al. JAMA Netw Open 2021;4(10):e2128817.',
-    'Sampson M et al. JAMA Cardiol 2020;5(5):540-8.',
-    'Rached FH et al. Arq Bras Cardiol 2025;122(9):e20250640.',
+    'Friedewald WT et al. Clin Chem 1972;18:499-502.',
+    'Martin SS et al. JAMA 2013;310:2061-8.',
+    'Sajja A et al. JAMA Netw Open 2021;4:e2128817.',
+    'Sampson M et al. JAMA Cardiol 2020;5:540-8.',
+    'Rached FH et al. Arq Bras Cardiol 2025;122:e20250640.',
     'National Cholesterol Education Program, Adult Treatment Panel III, 2001.',
   ],
 };

@@ -18,6 +18,7 @@ export const phototherapyTool: Tool = {
     'RN',
     'curvas de bilirrubina',
     'transcutânea',
+    'bilirrubina',
   ],
   getDefinition: () => phototherapyDefinition,
 };

@@ -1,4 +1,5 @@
 import { BILIRUBIN_UNITS, createFixedUnit } from '@/domain/numbers/units';
+import { UNUSUAL_LAB_VALUE_MESSAGE } from '@/domain/tool/common-inputs';
 import type { Inputs, InputValues } from '@/domain/tool/inputs';
 import { YES_NO_INPUT } from '@/domain/tool/yes-no-input';
 
@@ -99,6 +100,8 @@ export const phototherapyInputs = {
     units: BILIRUBIN_UNITS,
     min: 0.1,
     max: 50,
+    // A value in mg/dL that is typed as µmol/L falls under the lower limit.
+    cautions: [{ below: 2, above: 35, message: UNUSUAL_LAB_VALUE_MESSAGE }],
   },
 } as const satisfies Inputs;
 

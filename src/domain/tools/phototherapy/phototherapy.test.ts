@@ -43,9 +43,9 @@ describe('thresholds', () => {
   });
 
   test.each([
-    ['12', '−4,6', /^Abaixo do limiar de fototerapia: 16,6/],
-    ['18', '+1,4', /^Acima do limiar de fototerapia: 16,6/],
-    ['22', '0,0', /^No limiar de escalonamento: 22,0/],
+    ['12', '−4,6', /^Abaixo do limiar de fototerapia \(16,6/],
+    ['18', '+1,4', /^Acima do limiar de fototerapia \(16,6/],
+    ['22', '0,0', /^No limiar de escalonamento \(22,0/],
   ])('gives the distance of %s mg/dL from its threshold', (bilirubinMgDl, valueText, summary) => {
     expect(assessBaby({ bilirubinMgDl })).toMatchObject({
       valueText,
@@ -116,7 +116,7 @@ describe('transcutaneous bilirubin', () => {
     { ageHours: '336', bilirubinMgDl: '15' },
     { ...TREATED, bilirubinMgDl: '5' },
   ])('asks for a serum value with %j', (entries) => {
-    expect(getSummary(entries)).toMatch('Confirme no soro');
+    expect(getSummary(entries)).toMatch('Confirme com a sérica');
   });
 
   test('stands alone more than 3 mg/dL under the threshold', () => {
@@ -184,4 +184,16 @@ describe('jaundice before 24 h', () => {
       'Abaixo do limiar, com alerta',
     );
   });
+});
+
+test('questions a bilirubin of 22 mg/dL that is typed as µmol/L', () => {
+  const form = createForm(
+    phototherapyDefinition,
+    { ...BABY, bilirubinMgDl: '22' },
+    { units: { bilirubinMgDl: 'µmol/L' } },
+  );
+
+  expect(evaluateTool(phototherapyDefinition, form).readings.bilirubinMgDl?.caution).toBe(
+    'Valor incomum. Confira o laudo e a unidade.',
+  );
 });

@@ -53,7 +53,7 @@ function buildHeadline({
     unit: unit.label,
     summary: needsSerum
       ? PHOTOTHERAPY_STRINGS.describeUnconfirmed(thresholdText)
-      : `${PHOTOTHERAPY_STRINGS.sides[getSide(margin)]} ${thresholdName}: ${thresholdText}`,
+      : `${PHOTOTHERAPY_STRINGS.sides[getSide(margin)]} ${thresholdName} (${thresholdText})`,
   };
 }
 

@@ -118,7 +118,7 @@ export const PHOTOTHERAPY_STRINGS = {
   describeMargin: (marginText: string, isAbove: boolean): string =>
     `Bilirrubina ${marginText} ${isAbove ? 'acima' : 'abaixo'}`,
   describeUnconfirmed: (thresholdText: string): string =>
-    `Confirme no soro · limiar de ${thresholdText}`,
+    `Confirme com a sérica · limiar ${thresholdText}`,
   describeThresholds: (ageText: string): string => `Limiares com ${ageText} (AAP 2022)`,
   describeTable: (riskGroupText: string): string => `Em mg/dL · ${riskGroupText}.`,
 };
@@ -136,5 +136,5 @@ export const PHOTOTHERAPY_GUIDE: ToolGuide = {
     'A bilirrubina transcutânea serve para triagem. O tratamento é decidido pela sérica.',
     'A diretriz foi feita para países de muitos recursos. O protocolo do seu serviço pode tratar mais cedo.',
   ],
-  references: ['Kemper AR et al. Pediatrics 2022;150(3):e2022058859.'],
+  references: ['Kemper AR et al. Pediatrics 2022;150:e2022058859.'],
 };
