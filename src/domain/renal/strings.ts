@@ -16,4 +16,4 @@ export const CREATININE_LIMITATIONS = [
   'Pouca massa muscular (caquexia, amputação, cirrose) superestima a função renal; muita massa muscular ou uso de creatina a subestima.',
 ];
 
-export const KDIGO_REFERENCE = 'KDIGO CKD Work Group. Kidney Int 2024;105(4S):S117-S314.';
+export const KDIGO_REFERENCE = 'KDIGO CKD Work Group. Kidney Int 2024;105:S117-314.';

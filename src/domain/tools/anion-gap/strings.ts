@@ -2,7 +2,7 @@ import type { ToolGuide } from '@/domain/tool/definition';
 
 export const ANION_GAP_STRINGS = {
   title: 'Ânion gap',
-  corrected: 'Corrigido (Figge)',
+  corrected: 'Corrigido, Figge',
   uncorrected: 'Sem correção',
   checkReference: 'Confira a referência do laboratório',
   negativeGap:
@@ -23,7 +23,7 @@ export const ANION_GAP_GUIDE: ToolGuide = {
     'O potássio não entra na conta. Quem o inclui usa uma referência cerca de 4\u00A0mEq/L mais alta.',
   ],
   references: [
-    'Kraut JA, Madias NE. Clin J Am Soc Nephrol 2007;2(1):162-74.',
-    'Figge J et al. Crit Care Med 1998;26(11):1807-10.',
+    'Kraut JA, Madias NE. Clin J Am Soc Nephrol 2007;2:162-74.',
+    'Figge J et al. Crit Care Med 1998;26:1807-10.',
   ],
 };

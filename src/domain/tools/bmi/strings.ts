@@ -13,7 +13,7 @@ export const BMI_GUIDE: ToolGuide = {
   ],
   references: [
     'Organização Mundial da Saúde. Obesity: preventing and managing the global epidemic. Technical Report Series 894, 2000.',
-    'Ministério da Saúde. Norma técnica do Sistema de Vigilância Alimentar e Nutricional (SISVAN), 2011.',
-    'Lipschitz DA. Prim Care 1994;21(1):55-67.',
+    'Ministério da Saúde. Norma Técnica do SISVAN, 2011.',
+    'Lipschitz DA. Prim Care 1994;21:55-67.',
   ],
 };

@@ -11,5 +11,5 @@ export const BSA_GUIDE: ToolGuide = {
     'É menos exata em recém-nascidos, na obesidade grave e após amputações.',
     'Outras fórmulas, como a de Du Bois, dão valores um pouco diferentes. Use a que o protocolo indicar.',
   ],
-  references: ['Mosteller RD. N Engl J Med 1987;317(17):1098.'],
+  references: ['Mosteller RD. N Engl J Med 1987;317:1098.'],
 };

@@ -17,6 +17,7 @@ export const cardiacAxisTool: Tool = {
     'desvio do eixo',
     'hexaxial',
     'aVF',
+    'EKG',
   ],
   getDefinition: () => cardiacAxisDefinition,
 };

@@ -35,7 +35,7 @@ export const AXIS_GUIDE: ToolGuide = {
     'Diante de um desvio inesperado, confira a posição dos eletrodos dos membros.',
   ],
   references: [
-    'Novosel D et al. Croat Med J 1999;40(1):77-9.',
-    'Surawicz B et al. J Am Coll Cardiol 2009;53(11):976-81.',
+    'Novosel D et al. Croat Med J 1999;40:77-9.',
+    'Surawicz B et al. J Am Coll Cardiol 2009;53:976-81.',
   ],
 };

@@ -22,6 +22,7 @@ export const cha2ds2VascTool: Tool = {
     'AVE',
     'anticoagulação',
     'tromboembolismo',
+    'chads2vasc',
   ],
   getDefinition: () => cha2ds2VascDefinition,
 };

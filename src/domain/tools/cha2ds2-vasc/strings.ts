@@ -15,6 +15,6 @@ export const CHA2DS2_VASC_GUIDE: ToolGuide = {
   references: [
     'Lip GYH et al. Chest 2010;137:263-72.',
     'Friberg L et al. Eur Heart J 2012;33:1500-10.',
-    'Diretriz de fibrilação atrial da ESC. Eur Heart J 2024;45:3314-414.',
+    'Diretriz de fibrilação atrial da ESC: Eur Heart J 2024;45:3314-414.',
   ],
 };

@@ -15,5 +15,5 @@ export const CKD_EPI_GUIDE: ToolGuide = {
     ...CREATININE_LIMITATIONS,
     'O resultado é indexado a 1,73\u00A0m². Para ajustar doses, veja qual equação a bula adota.',
   ],
-  references: ['Inker LA et al. N Engl J Med 2021;385(19):1737-49.', KDIGO_REFERENCE],
+  references: ['Inker LA et al. N Engl J Med 2021;385:1737-49.', KDIGO_REFERENCE],
 };

@@ -20,6 +20,7 @@ export const correctedSodiumTool: Tool = {
     'CAD',
     'estado hiperosmolar',
     'eletrólitos',
+    'hiperglicemia',
   ],
   getDefinition: () => correctedSodiumDefinition,
 };

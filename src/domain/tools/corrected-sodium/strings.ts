@@ -26,7 +26,7 @@ export const CORRECTED_SODIUM_GUIDE: ToolGuide = {
     'O ânion gap e a osmolaridade usam o sódio medido, não o corrigido.',
   ],
   references: [
-    'Katz MA. N Engl J Med 1973;289(16):843-4.',
-    'Hillier TA et al. Am J Med 1999;106(4):399-403.',
+    'Katz MA. N Engl J Med 1973;289:843-4.',
+    'Hillier TA et al. Am J Med 1999;106:399-403.',
   ],
 };

@@ -13,7 +13,7 @@ export const SIZE_BANDS: RangeBand[] = [
     label: 'Pequeno para a idade gestacional (PIG)',
     shortLabel: 'PIG',
     severity: 'warning',
-    rangeText: 'abaixo do P10',
+    rangeText: '< P10',
   },
   {
     min: 10,
@@ -28,7 +28,7 @@ export const SIZE_BANDS: RangeBand[] = [
     label: 'Grande para a idade gestacional (GIG)',
     shortLabel: 'GIG',
     severity: 'warning',
-    rangeText: 'acima do P90',
+    rangeText: '> P90',
   },
 ];
 

@@ -76,7 +76,7 @@ export function buildAirwayRows(zone: Zone): TapeRow[] {
       caption: cuffedAlternativeMm
         ? `Algumas tabelas indicam ${formatDiameter(cuffedAlternativeMm)}`
         : undefined,
-      note: `Separe também tubos ${formatDiameter(0.5)} menor e maior.`,
+      note: `Separe também um tubo ${formatDiameter(0.5)} menor e outro maior.`,
     },
     { label: 'Tubo sem cuff', valueText: formatDiameter(uncuffedMm) },
     {

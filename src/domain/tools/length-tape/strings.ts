@@ -49,10 +49,11 @@ export const LENGTH_TAPE_GUIDE: ToolGuide = {
     'As cargas param em 200 J. Não passe da carga de adulto do seu aparelho.',
   ],
   references: [
-    'Lubitz DS, Seidel JS, Chameides L, et al. Ann Emerg Med 1988;17(6):576-81 (fita de Broselow).',
-    'Oommen JZ, et al. Cureus 2021;13(6):e15807.',
-    'Kleinman ME, Chameides L, Schexnayder SM, et al. Pediatrics 2010;126(5):e1361-99 (PALS, American Heart Association).',
-    'County of San Diego EMS, protocolo P-117a. New Hampshire Patient Care Protocols, apêndice A3.',
+    'Fita de Broselow: Lubitz DS et al. Ann Emerg Med 1988;17:576-81.',
+    'Oommen JZ et al. Cureus 2021;13:e15807.',
+    'PALS, da American Heart Association: Kleinman ME et al. Pediatrics 2010;126:e1361-99.',
+    'County of San Diego EMS, protocolo P-117a.',
+    'New Hampshire Patient Care Protocols, apêndice A3.',
     'Anvisa. Lista de apresentações da CMED, junho de 2026.',
   ],
 };

@@ -15,7 +15,7 @@ export const mdrdTool: Tool = {
     'eGFR',
     'RFG',
     'taxa de filtração glomerular',
-    'clearance',
+    'estimativa do clearance',
     'creatinina',
     'função renal',
     'doença renal crônica',

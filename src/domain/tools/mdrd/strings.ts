@@ -15,5 +15,5 @@ export const MDRD_GUIDE: ToolGuide = {
     'A constante 175 pressupõe creatinina padronizada (IDMS). O fator de raça do artigo original não é aplicado.',
     ...CREATININE_LIMITATIONS,
   ],
-  references: ['Levey AS et al. Ann Intern Med 2006;145(4):247-54.', KDIGO_REFERENCE],
+  references: ['Levey AS et al. Ann Intern Med 2006;145:247-54.', KDIGO_REFERENCE],
 };

@@ -22,7 +22,7 @@ const RESULT_UNIT = TOOL_STRINGS.describeMaximum(String(MAX_MELD_POINTS));
 const ORIGINAL_BANDS: readonly RangeBand[] = [
   {
     min: 6,
-    label: 'Risco baixo',
+    label: 'Baixo risco',
     severity: 'normal',
     rangeText: '6 a 9',
     description: describeMortality('1,9%'),
@@ -36,7 +36,7 @@ const ORIGINAL_BANDS: readonly RangeBand[] = [
   },
   {
     min: 20,
-    label: 'Risco alto',
+    label: 'Alto risco',
     severity: 'critical',
     rangeText: '20 a 29',
     description: describeMortality('19,6%'),

@@ -139,11 +139,11 @@ describe('MELD 3.0', () => {
 });
 
 test.each([
-  ['1,3', 9, 'Risco baixo', '1,9%'],
+  ['1,3', 9, 'Baixo risco', '1,9%'],
   ['1,35', 10, 'Risco moderado', '6,0%'],
   ['3,1', 19, 'Risco moderado', '6,0%'],
-  ['3,3', 20, 'Risco alto', '19,6%'],
-  ['7,7', 29, 'Risco alto', '19,6%'],
+  ['3,3', 20, 'Alto risco', '19,6%'],
+  ['7,7', 29, 'Alto risco', '19,6%'],
   ['8', 30, 'Risco muito alto', '52,6%'],
   ['18,5', 39, 'Risco muito alto', '52,6%'],
   ['19,5', 40, 'Risco extremo', '71,3%'],

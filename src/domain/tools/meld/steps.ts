@@ -18,7 +18,8 @@ const EQUATIONS: Record<MeldVariant, Pick<FormulaStep, 'formula' | 'explanation'
   },
   'meld-na': {
     formula: 'originalPoints + 1.32 * sodiumDeficit - 0.033 * originalPoints * sodiumDeficit',
-    explanation: 'Parte do MELD original arredondado. O sódio só conta quando ele passa de 11.',
+    explanation:
+      'Parte do MELD original, arredondado e limitado a 40. O sódio só conta quando ele passa de 11.',
   },
   'meld-3': {
     formula:

@@ -101,7 +101,7 @@ export const NIHSS_INPUTS = {
     label: '7. Ataxia',
     hint: 'Índex-nariz e calcanhar-joelho. Só conta se desproporcional à fraqueza.',
     options: [
-      createLevel(0, 'Ausente', { hint: 'Ou paralisado, ou não compreende' }),
+      createLevel(0, 'Ausente', { hint: 'Também se há paralisia ou não compreende' }),
       createLevel(1, 'Em um membro'),
       createLevel(2, 'Em dois membros'),
       UNTESTABLE_LIMB,

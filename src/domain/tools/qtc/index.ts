@@ -16,6 +16,7 @@ export const qtcTool: Tool = {
     'eletrocardiograma',
     'torsades de pointes',
     'arritmia',
+    'EKG',
   ],
   getDefinition: () => qtcDefinition,
 };

@@ -31,7 +31,7 @@ export const QTC_GUIDE: ToolGuide = {
   references: [
     'Bazett HC. Heart 1920;7:353-70.',
     'Fridericia LS. Acta Med Scand 1920;53:469-86.',
-    'Sagie A et al. Am J Cardiol 1992;70(7):797-801.',
-    'Rautaharju PM et al. J Am Coll Cardiol 2009;53(11):982-91.',
+    'Sagie A et al. Am J Cardiol 1992;70:797-801.',
+    'Rautaharju PM et al. J Am Coll Cardiol 2009;53:982-91.',
   ],
 };

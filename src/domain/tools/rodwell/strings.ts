@@ -45,7 +45,7 @@ export const RODWELL_GUIDE: ToolGuide = {
     'A tabela original dá 2 pontos quando não há neutrófilos maduros. Aqui cada critério vale 1, como é usual no Brasil.',
   ],
   references: [
-    'Rodwell RL, Leslie AL, Tudehope DI. J Pediatr 1988;112:761-7.',
+    'Rodwell RL et al. J Pediatr 1988;112:761-7.',
     'Manroe BL et al. J Pediatr 1979;95:89-98.',
     'Mouzinho A et al. Pediatrics 1994;94:76-82.',
     'Sociedade Brasileira de Pediatria. Sepse neonatal precoce. Documento Científico 11, 2022.',

@@ -21,7 +21,7 @@ const ITEM_TEXTS = [
   'Perde a calma e o controle',
   'Bate boca com adultos',
   'Enfrenta os adultos ou se nega a cumprir seus pedidos e regras',
-  'Aborrece os outros por querer',
+  'Aborrece os outros de propósito',
   'Atribui a outras pessoas os próprios erros ou a má conduta',
   'Ofende-se ou se irrita com os outros por pouco',
   'Demonstra raiva e guarda mágoa',

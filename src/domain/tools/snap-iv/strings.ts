@@ -48,6 +48,6 @@ export const SNAP_GUIDE: ToolGuide = {
   ],
   references: [
     'Instrumento de James M. Swanson, Edith Nolan e William Pelham.',
-    'Versão brasileira: Mattos P, Serra-Pinheiro MA, Rohde LA, Pinto D. Rev Psiquiatr Rio Gd Sul 2006;28(3):290-7.',
+    'Versão brasileira: Mattos P et al. Rev Psiquiatr Rio Gd Sul 2006;28:290-7.',
   ],
 };
