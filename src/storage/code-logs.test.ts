@@ -1,5 +1,6 @@
 import { closeLog } from '@/domain/cpr/running-code';
 import { buildCode, START_MS } from '@test/cpr-codes';
+import { openDatabase } from '@test/saved-records';
 import { createTestConnection } from '@test/sqlite';
 
 import {
@@ -8,8 +9,6 @@ import {
   listCodeLogSummaries,
   writeCodeLog,
 } from './code-logs';
-import { createDatabase } from './database';
-import { migrateDatabase } from './migrations';
 
 const ENDED_LOG = {
   ...closeLog(
@@ -20,9 +19,7 @@ const ENDED_LOG = {
 };
 
 async function openDatabaseWithLogs() {
-  const connection = await createTestConnection();
-  await migrateDatabase(connection);
-  const database = createDatabase(connection);
+  const database = await openDatabase(await createTestConnection());
   await writeCodeLog(database, ENDED_LOG);
   await writeCodeLog(database, { ...buildCode().log, id: 'running' });
   return database;
