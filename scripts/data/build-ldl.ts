@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import type { FactorTable } from '@/data/ldl/factor-tables';
+import { groupBy } from '@/domain/lookups/group-by';
 
 import { readCsv, writeTable } from './table-files';
 
@@ -9,20 +10,14 @@ type Column =
 
 function readFactorTable(filePath: string): FactorTable {
   const cells = readCsv<Column>(filePath);
-  const rowsByMin = new Map<number, FactorTable['rows'][number]>();
-  for (const cell of cells) {
-    const minMgDl = Number(cell.triglycerides_min_mg_dl);
-    const row = rowsByMin.get(minMgDl) ?? {
-      minMgDl,
-      maxMgDl: Number(cell.triglycerides_max_mg_dl),
-      factors: [],
-    };
-    row.factors.push(Number(cell.factor));
-    rowsByMin.set(minMgDl, row);
-  }
+  const cellsByRow = groupBy(cells, (cell) => cell.triglycerides_min_mg_dl);
   return {
     nonHdlMinimumsMgDl: [...new Set(cells.map((cell) => Number(cell.non_hdl_min_mg_dl)))],
-    rows: [...rowsByMin.values()],
+    rows: [...cellsByRow.values()].map((rowCells) => ({
+      minMgDl: Number(rowCells[0].triglycerides_min_mg_dl),
+      maxMgDl: Number(rowCells[0].triglycerides_max_mg_dl),
+      factors: rowCells.map(({ factor }) => Number(factor)),
+    })),
   };
 }
 

@@ -8,14 +8,9 @@ const OUTPUT_DIRECTORY = path.join(__dirname, '../../src/data');
 /** Reads a CSV file whose header has the given Column names. */
 export function readCsv<Column extends string>(
   filePath: string,
-  {
-    encoding = 'utf8',
-    ...options
-  }: Pick<Options, 'delimiter' | 'quote' | 'relax_quotes' | 'relax_column_count'> & {
-    encoding?: BufferEncoding;
-  } = {},
+  options: Pick<Options, 'delimiter' | 'quote' | 'relax_column_count'> = {},
 ): Record<Column, string>[] {
-  return parse<Record<Column, string>>(readFileSync(filePath, encoding), {
+  return parse<Record<Column, string>>(readFileSync(filePath, 'utf8'), {
     ...options,
     bom: true,
     columns: true,

@@ -31,7 +31,7 @@ const SPELLINGS = new Map([
   ['betalactamicos', 'betalactâmicos'],
 ]);
 
-function tidyTitle(title: string): string {
+function cleanTitle(title: string): string {
   return title
     .replace(/^\((.*)\)$/, '$1')
     .replace(' ,', ',')
@@ -55,7 +55,7 @@ export function readLaterTitles(
         (row) => row.ativo === '1' && isAddition(row.codigo) && !UNSOUND_CODE.test(row.codigo),
       )
       .map((row) => {
-        const title = tidyTitle(supplementalTitles.get(row.codigo) ?? row.titulo);
+        const title = cleanTitle(supplementalTitles.get(row.codigo) ?? row.titulo);
         return [row.codigo, capitalizeText(replaceWords(restoreAccents(title), SPELLINGS))];
       }),
   );
