@@ -6,15 +6,16 @@ import { type GroupedDrug, groupDrugs, toDrugSortKey } from './drugs/group-drugs
 import { measureSaltPrefix } from './drugs/ingredient-names';
 import { readListings, type SynonymRow } from './drugs/read-listings';
 import { packDrugIndex } from './drugs/search-names';
+import { readCid11 } from './icd/read-cid11';
 import { packDigits, packLists, packTexts } from './lookups/pack-columns';
-import { foldText } from './lookups/spelling';
+import { foldWords } from './lookups/spelling';
 import { readCsv, writeTable } from './table-files';
 
 const MAX_SLUG_LENGTH = 48;
 
 /** A slug that is cut short ends with the row, to stay unique. */
 function createId({ name }: GroupedDrug, rowIndex: number): string {
-  const slug = foldText(name).replaceAll(' ', '-');
+  const slug = foldWords(name).replaceAll(' ', '-');
   return slug.length > MAX_SLUG_LENGTH ? `${slug.slice(0, MAX_SLUG_LENGTH)}-${rowIndex}` : slug;
 }
 
@@ -33,11 +34,15 @@ function numberItems(lists: readonly (readonly unknown[])[]): number[][] {
   return lists.map((items) => items.map(() => nextIndex++));
 }
 
-function packTable(drugs: readonly GroupedDrug[], synonyms: readonly SynonymRow[]): DrugTable {
+function packTable(
+  drugs: readonly GroupedDrug[],
+  synonyms: readonly SynonymRow[],
+  referenceTexts: readonly string[],
+): DrugTable {
   const products = drugs.flatMap((drug) => drug.products);
   const presentations = drugs.flatMap((drug) => drug.presentations);
   return {
-    index: packDrugIndex(drugs, synonyms),
+    index: packDrugIndex(drugs, synonyms, referenceTexts),
     ids: drugs.map(createId).join(' '),
     names: packTexts(drugs.map(({ name }) => name)),
     saltPrefixLengths: packDigits(drugs.map(({ name }) => measureSaltPrefix(name))),
@@ -64,7 +69,12 @@ function packTable(drugs: readonly GroupedDrug[], synonyms: readonly SynonymRow[
 
 export function buildTables(sourceDirectory: string): void {
   const directory = path.join(sourceDirectory, 'drugs');
-  const synonyms = readCsv<keyof SynonymRow>(path.join(directory, 'substance_synonyms.csv'));
+  const synonyms = [
+    path.join(directory, 'substance_synonyms.csv'),
+    path.join(__dirname, 'drugs/synonyms.csv'),
+  ].flatMap((filePath) => readCsv<keyof SynonymRow>(filePath));
   const drugs = groupDrugs(readListings(directory, synonyms));
-  writeTable('lookups/drugs.json', packTable(drugs, synonyms));
+  // CID-11 names many substances that the drug list lacks.
+  const cid11Titles = readCid11(path.join(sourceDirectory, 'icd/cid11')).map(({ title }) => title);
+  writeTable('lookups/drugs.json', packTable(drugs, synonyms, cid11Titles));
 }

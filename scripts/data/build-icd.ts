@@ -31,9 +31,10 @@ function packTable(
   entries: readonly IcdEntry[],
   mapping: Mapping,
   synonyms: readonly Synonym[],
+  referenceTexts: readonly string[],
 ): IcdTable {
   return {
-    index: packIcdIndex(version, entries, synonyms),
+    index: packIcdIndex(version, entries, synonyms, referenceTexts),
     titles: packTexts(entries.map(({ title }) => title)),
     depths: packDigits(entries.map(({ depth }) => depth)),
     sectionLabels: collectByRow(entries.map(({ sectionLabel }) => sectionLabel)),
@@ -47,8 +48,15 @@ export function buildTables(sourceDirectory: string): void {
   const cid11 = readCid11(path.join(sourceDirectory, 'icd/cid11'));
   const cid11Titles = cid11.map(({ title }) => title);
   const cid10 = readCid10(path.join(sourceDirectory, 'icd/cid10'), cid11Titles);
+  const cid10Titles = cid10.map(({ title }) => title);
   const mappings = readMappings(path.join(sourceDirectory, 'icd/mapping'), { cid10, cid11 });
   const synonyms = readSynonyms(mappings.cid10);
-  writeTable('lookups/cid10.json', packTable('cid10', cid10, mappings.cid10, synonyms.cid10));
-  writeTable('lookups/cid11.json', packTable('cid11', cid11, mappings.cid11, synonyms.cid11));
+  writeTable(
+    'lookups/cid10.json',
+    packTable('cid10', cid10, mappings.cid10, synonyms.cid10, cid11Titles),
+  );
+  writeTable(
+    'lookups/cid11.json',
+    packTable('cid11', cid11, mappings.cid11, synonyms.cid11, cid10Titles),
+  );
 }

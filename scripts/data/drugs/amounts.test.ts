@@ -9,6 +9,7 @@ test.each([
   ['Comprimido', ['1.000 mg', '1 g', '1 g'], '1 g'],
   ['Solução injetável', ['0,9%', '9 g/L', '9 mg/mL', '9 mg/mL'], '9 mg/mL'],
   ['Solução injetável', ['15 g/100 mL', '15 g/100 mL', '150 mg/mL'], '150 mg/mL'],
+  ['Solução injetável', ['100 U/mL', '100 UI/mL', '100 UI/mL'], '100 UI/mL'],
   ['Suspensão oral', ['250 mg/5 mL', '50 mg/mL', '50 mg/mL'], '50 mg/mL'],
 ])('%s of %j is one strength, %s', (form, strengths, expectedStrength) => {
   expect(unifyTexts(form, strengths)).toEqual([expectedStrength]);

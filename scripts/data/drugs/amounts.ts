@@ -27,9 +27,10 @@ export function compareAmounts(first: string, second: string): number {
   return differences.find(Boolean) ?? firstAmounts.length - secondAmounts.length;
 }
 
-/** The key is the same for "1 g" and "1.000 mg", and for "250 mg/5 mL" and "50 mg/mL". */
+/** The key is the same for "U" and "UI", "1 g" and "1.000 mg", or "250 mg/5 mL" and "50 mg/mL". */
 function toStrengthKey({ form, strength }: Presentation): string {
   return strength
+    .replaceAll(' UI', ' U')
     .replaceAll('/L', '/1000 mL')
     .replaceAll('%', form.startsWith('Solução') ? ' g/100 mL' : '%')
     .replace(MASS, (text, mass: string, unit: string, size = '1', sizeUnit = '') => {

@@ -9,7 +9,6 @@ const FORMULATIONS: [RegExp, string][] = [
   [/^insulina humana \| AFREZZA/, 'inalável'],
   [/^insulina humana \|.* (N|NPH) \|/, 'NPH'],
   [/^insulina humana \|.* R \|/, 'regular'],
-  [/^insulina isofana \|/, 'NPH'],
   [/^insulina (lispro|asparte) \|.*MIX/, 'bifásica'],
   [/^insulina asparte \| FIASP/, 'com nicotinamida'],
   [/^anfotericina B \| AMBISOME/, 'lipossomal'],

@@ -5,7 +5,7 @@ import { compareAmounts, unifyStrengths } from './amounts';
 import { toSortKey } from './ingredient-names';
 import type { Listing } from './read-listings';
 import { findMostFrequent } from '../lookups/frequency';
-import { foldText } from '../lookups/spelling';
+import { foldWords } from '../lookups/spelling';
 
 export interface GroupedDrug {
   name: string;
@@ -19,7 +19,7 @@ export interface GroupedDrug {
 
 /** Every product without a brand is one product here. */
 function getProductKey({ isBrand, productName }: Listing): string {
-  return isBrand ? foldText(productName).replaceAll(' ', '') : '';
+  return isBrand ? foldWords(productName).replaceAll(' ', '') : '';
 }
 
 function countSold(listings: readonly Listing[]): number {

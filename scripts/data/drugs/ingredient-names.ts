@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { foldText, indexByLowerCase, modernizeSpelling, replaceWords } from '../lookups/spelling';
+import { foldWords, indexByLowerCase, modernizeSpelling, replaceWords } from '../lookups/spelling';
 import { readCsv } from '../table-files';
 
 /** Hydration, grade and legal remarks, which split one substance into several. */
@@ -84,5 +84,5 @@ export function dropRepeatedBases(names: readonly string[]): string[] {
 /** Moves the salt prefix to the end: a drug is sorted and looked for by what follows it. */
 export function toSortKey(name: string): string {
   const length = measureSaltPrefix(name);
-  return foldText(`${name.slice(length)} ${name.slice(0, length)}`);
+  return foldWords(`${name.slice(length)} ${name.slice(0, length)}`);
 }

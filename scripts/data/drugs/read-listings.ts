@@ -12,7 +12,7 @@ import {
 } from './ingredient-names';
 import { parsePresentation } from './parse-presentation';
 import { formatLaboratoryName, formatProductName, isNamedAfterSubstance } from './product-names';
-import { capitalizeText, createAccentRestorer, foldText } from '../lookups/spelling';
+import { capitalizeText, createAccentRestorer, foldWords } from '../lookups/spelling';
 import { readCsv } from '../table-files';
 
 /** One row of the CMED list, corrected and in readable form. */
@@ -70,11 +70,11 @@ function createDrugNamer(
   const sourceVariants = new Map(
     synonyms
       .filter(({ relation }) => relation === 'source_variant')
-      .map((synonym) => [foldText(synonym.search_term), synonym.substance_term]),
+      .map((synonym) => [foldWords(synonym.search_term), synonym.substance_term]),
   );
   return (row) => {
     const ingredients = row.SUBSTÂNCIA.split(';')
-      .map((name) => restoreAccents((sourceVariants.get(foldText(name)) ?? name).toLowerCase()))
+      .map((name) => restoreAccents((sourceVariants.get(foldWords(name)) ?? name).toLowerCase()))
       .map((name) => restoreCapitals(normalizeIngredient(name)));
     const substance = dropRepeatedBases(ingredients)
       .sort((first, second) =>

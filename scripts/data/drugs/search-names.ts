@@ -6,7 +6,7 @@ import { type GroupedDrug, toDrugSortKey } from './group-drugs';
 import { normalizeIngredient } from './ingredient-names';
 import type { SynonymRow } from './read-listings';
 import { type IndexedAlias, packIndex } from '../lookups/pack-index';
-import { foldText } from '../lookups/spelling';
+import { foldWords } from '../lookups/spelling';
 
 /** A drug with this many listings is in wide use, and so precedes rarer ones. */
 const COMMON_LISTING_COUNT = 15;
@@ -24,7 +24,7 @@ function findGroup(drug: GroupedDrug, isAlias: boolean): number {
 
 /** Matches whole words, so that "epinefrina" is not found in "norepinefrina". */
 function containsWords(text: string, words: string): boolean {
-  return ` ${foldText(text)} `.includes(` ${foldText(words)} `);
+  return ` ${foldWords(text)} `.includes(` ${foldWords(words)} `);
 }
 
 function listAliases(
@@ -52,16 +52,19 @@ function listAliases(
 export function packDrugIndex(
   drugs: readonly GroupedDrug[],
   synonyms: readonly SynonymRow[],
+  referenceTexts: readonly string[],
 ): PackedIndex {
-  return packIndex(
-    drugs.map((drug) => ({ text: toDrugSortKey(drug.name), group: findGroup(drug, false) })),
-    drugs.flatMap((drug, rowIndex) =>
-      listAliases(drug, synonyms).map((alias) => ({
-        ...alias,
-        rowIndex,
-        context: drug.name,
-        group: findGroup(drug, true),
-      })),
-    ),
+  const rowNames = drugs.map((drug) => ({
+    text: toDrugSortKey(drug.name),
+    group: findGroup(drug, false),
+  }));
+  const aliases = drugs.flatMap((drug, rowIndex) =>
+    listAliases(drug, synonyms).map((alias) => ({
+      ...alias,
+      rowIndex,
+      context: drug.name,
+      group: findGroup(drug, true),
+    })),
   );
+  return packIndex({ rowNames, aliases }, referenceTexts);
 }

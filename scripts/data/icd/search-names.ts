@@ -6,7 +6,8 @@ import { LAST_GROUP } from '@/domain/search/search-index';
 
 import type { IcdEntry } from './icd-entry';
 import type { Mapping } from './read-mappings';
-import { type IndexedName, packIndex } from '../lookups/pack-index';
+import { type IndexedAlias, type IndexedName, packIndex } from '../lookups/pack-index';
+import { foldWords } from '../lookups/spelling';
 import { readCsv } from '../table-files';
 
 export interface Synonym {
@@ -17,6 +18,9 @@ export interface Synonym {
 /** Synonyms name common conditions, so their matches precede those of titles. */
 const SYNONYM_GROUP = 0;
 const TITLE_GROUP = 1;
+/** A name of one or two words, followed by a mark of the code for when nothing more is known. */
+const UNSPECIFIED_TITLE =
+  /^([^\s,]+(?: [^\s,]+)?),? (?:não especificad[oa]s?|sem (?:outra )?especificação)$/;
 
 /** Everyday words that find every title with the formal wording. Model-labelled. */
 const TITLE_PATTERNS_BY_WORD = {
@@ -50,10 +54,20 @@ export function readSynonyms(cid10Mapping: Mapping): Record<IcdVersion, Synonym[
   };
 }
 
+/** Lets "gastrite" equal "Gastrite não especificada", unless another title is that name alone. */
+function listUnspecifiedAliases(rowNames: readonly IndexedName[]): IndexedAlias[] {
+  const titles = new Set(rowNames.map(({ text }) => foldWords(text)));
+  return rowNames.flatMap(({ text: title, group }, rowIndex) => {
+    const text = UNSPECIFIED_TITLE.exec(title)?.[1];
+    return text && !titles.has(foldWords(text)) ? { kind: 'synonym', text, group, rowIndex } : [];
+  });
+}
+
 export function packIcdIndex(
   version: IcdVersion,
   entries: readonly IcdEntry[],
   synonyms: readonly Synonym[],
+  referenceTexts: readonly string[],
 ): PackedIndex {
   const codes = entries.map(({ code }) => code);
   const rowNames = entries.map(({ code, title }): IndexedName => {
@@ -73,5 +87,8 @@ export function packIcdIndex(
       throw new Error(`The ${version} synonym "${term}" has the unknown code "${code}"`);
     return { kind: 'synonym' as const, text: term, group: SYNONYM_GROUP, rowIndex };
   });
-  return packIndex(rowNames, aliases, codes);
+  return packIndex(
+    { rowNames, aliases: [...aliases, ...listUnspecifiedAliases(rowNames)], codes },
+    referenceTexts,
+  );
 }

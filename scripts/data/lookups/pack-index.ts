@@ -1,9 +1,10 @@
 import { ALIAS_KINDS, type PackedIndex } from '@/data/lookups/lookup-tables';
 import { groupBy } from '@/domain/lookups/group-by';
 import { toCodeCell } from '@/domain/search/code-column';
+import { findCorrections, isSpellingVariant } from '@/domain/search/correct-typo';
 import { MAX_NAME_COUNT } from '@/domain/search/find-names';
 import { extractKeywords } from '@/domain/search/normalize-text';
-import { ROLE_COUNT, WORD_ROLES } from '@/domain/search/search-index';
+import { openSearchIndex, ROLE_COUNT, WORD_ROLES } from '@/domain/search/search-index';
 
 import { packDigits, packLists, packTexts } from './pack-columns';
 
@@ -18,6 +19,12 @@ export interface IndexedName {
 export interface IndexedAlias extends IndexedName {
   kind: (typeof ALIAS_KINDS)[number];
   rowIndex: number;
+}
+
+interface IndexContent {
+  rowNames: readonly IndexedName[];
+  aliases: readonly IndexedAlias[];
+  codes?: readonly string[];
 }
 
 /** No query is long enough to equal a name with more words. */
@@ -47,16 +54,16 @@ function encodePostings(postings: readonly Posting[]): number[] {
   );
 }
 
-export function packIndex(
-  rowNames: readonly IndexedName[],
-  aliases: readonly IndexedAlias[],
-  codes: readonly string[] = [],
+/** wordsWithoutNames are indexed with no posting. */
+function packNames(
+  { rowNames, aliases, codes = [] }: IndexContent,
+  wordsWithoutNames: readonly string[],
 ): PackedIndex {
   const names = [...rowNames, ...aliases];
   if (names.length > MAX_NAME_COUNT)
     throw new RangeError(`An index holds ${MAX_NAME_COUNT} names, received ${names.length}`);
   const postingsByWord = groupBy(names.flatMap(listPostings), ({ word }) => word);
-  const words = [...postingsByWord.keys()].sort();
+  const words = [...postingsByWord.keys(), ...wordsWithoutNames].sort();
   return {
     codes: codes.map(toCodeCell).join(''),
     words: words.join(' '),
@@ -70,4 +77,17 @@ export function packIndex(
       aliases.map(({ rowIndex, kind }) => [rowIndex, ALIAS_KINDS.indexOf(kind)]),
     ),
   };
+}
+
+/**
+ * Also indexes each word of referenceTexts that the search would otherwise take for a typo of a
+ * different word, as "macrossomia" for "macrostomia".
+ */
+export function packIndex(content: IndexContent, referenceTexts: readonly string[]): PackedIndex {
+  const index = openSearchIndex(packNames(content, []), content.rowNames.length);
+  const lookAlikeWords = extractKeywords(referenceTexts.join(' ')).filter((word) => {
+    const [correction] = findCorrections(index, [word]);
+    return correction && !isSpellingVariant(word, correction.word);
+  });
+  return packNames(content, lookAlikeWords);
 }

@@ -6,7 +6,7 @@ import { findMostFrequent } from './frequency';
 /** Shorter words differ in meaning by their accent: "e" and "é", "a" and "à". */
 const WORD = /\p{L}{3,}/gu;
 
-export function foldText(text: string): string {
+export function foldWords(text: string): string {
   return tokenizeText(text).join(' ');
 }
 
@@ -16,7 +16,7 @@ export function capitalizeText(text: string): string {
 
 /** Returns a function that spells each unaccented word as corpus most often does. */
 export function createAccentRestorer(corpus: readonly string[]): (text: string) => string {
-  const spellingsByWord = groupBy(corpus.join(' ').toLowerCase().match(WORD) ?? [], foldText);
+  const spellingsByWord = groupBy(corpus.join(' ').toLowerCase().match(WORD) ?? [], foldWords);
   return (text) =>
     text.replace(WORD, (word) => {
       const spelling = findMostFrequent(spellingsByWord.get(word.toLowerCase()) ?? []);

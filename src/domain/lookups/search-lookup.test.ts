@@ -108,6 +108,11 @@ describe('CID-10', () => {
     ['pressão alta', 'I10'],
     ['iam parede inferior', 'I21.1'],
     ['câncer de pâncreas', 'C25'],
+    ['hipercalcemia', 'E83.5'],
+    ['vômito', 'R11'],
+    ['gastrite', 'K29.7'],
+    ['dor torácica', 'R07.4'],
+    ['diabetes tipo II', 'E11'],
   ])('"%s" puts %s first', (query, expectedCode) => {
     expect(searchIds('cid10', query, 1)).toEqual([expectedCode]);
   });
@@ -121,6 +126,8 @@ describe('CID-10', () => {
     ['pnuemonia', 'pneumonia'],
     ['hipertencao', 'hipertensão'],
     ['insuficiencia renal agudo', 'aguda'],
+    ['abcesso', 'abscesso'],
+    ['bronquiectasia', 'bronquectasia'],
   ])('"%s" is searched with "%s"', (query, expectedWord) => {
     expect(searchLookup('cid10', query).correctedWord).toBe(expectedWord);
   });
@@ -189,6 +196,26 @@ describe('drugs', () => {
     },
   );
 
+  test.each([
+    ['amoxicilina com clavulanato', 'amoxicilina-clavulanato-de-potassio'],
+    ['amoxicilina e clavulanato susp', 'amoxicilina-clavulanato-de-potassio'],
+    ['paracetamol gts', 'paracetamol'],
+    ['vitamina B 1', 'cloridrato-de-tiamina'],
+    ['KCl 19,1%', 'cloreto-de-potassio'],
+    ['nora', 'hemitartarato-de-norepinefrina'],
+    ['tiroxina', 'levotiroxina-sodica'],
+  ])('"%s" puts %s first', (query, expectedId) => {
+    expect(searchIds('drugs', query, 1)).toEqual([expectedId]);
+  });
+
+  test.each([
+    ['ceftriaxona', 'ceftriaxona-sodica'],
+    ['insulina NPH', 'insulina-humana-nph'],
+    ['piperacilina', 'piperacilina-sodica-tazobactam-sodico'],
+  ])('the published names of %s are one entry', (query, expectedId) => {
+    expect(searchIds('drugs', query)).toEqual([expectedId]);
+  });
+
   test('a wrong letter is forgiven, and the word that was used is reported', () => {
     expect(searchLookup('drugs', 'dipirrona').correctedWord).toBe('dipirona');
   });
@@ -202,6 +229,18 @@ describe('drugs', () => {
   test('a drug that the list lacks finds no look-alike', () => {
     expect(searchIds('drugs', 'nimodipino')).toEqual([]);
   });
+});
+
+test.each([
+  ['cid10', 'parto normal', 'anormal'],
+  ['cid10', 'macrossomia', 'macrostomia'],
+  ['cid10', 'entesite', 'enterite'],
+  ['cid11', 'flebite', 'blebite'],
+  ['cid11', 'macroftalmia', 'microftalmia'],
+  ['drugs', 'econazol', 'conazol'],
+  ['drugs', 'inulina', 'insulina'],
+])('in %s, "%s" is not taken for a typo of "%s"', (lookupId, query) => {
+  expect(searchLookup(lookupId, query).correctedWord).toBeUndefined();
 });
 
 test.each([

@@ -9,7 +9,11 @@ import type { LookupId, RowList } from './lookup-row';
 export const MAX_QUERY_LENGTH = 100;
 /** The strength, dose form and hydration that a prescription or a box adds to a name. */
 const NON_NAME_WORD =
-  /^(\d.*|mc?g?|g|ml|ui|\w*idratad[oa]|tri|cp|comp(rimidos?)?|caps(ulas?)?|revestidos?|gotas|xarope|ampolas?|injetavel|solucao|suspensao|oral|creme|pomada|colirio|ev|iv|im|vo)$/;
+  /^(\d.*|mc?g?|g|ml|ui|\w*idratad[oa]|tri|cp|comp(rimidos?)?|caps(ulas?)?|revestidos?|gotas|gts|xarope|xpe|amp(olas?)?|inj(etavel)?|sol(ucao)?|susp(ensao)?|spray|oral|creme|pomada|colirio|ev|iv|im|sc|vo)$/;
+/** The number of "vitamina B 6" is part of the name, and not a strength. */
+const SPACED_VITAMIN = /\b(vit\w*\.? b)[ -](?=\d{1,2}\b)/i;
+/** Joins the ingredients of a combination. A last "e" is the letter of "vitamina E". */
+const CONJUNCTION = / (com|e)(?= )/g;
 
 export interface LookupResult extends RowList, Omit<SearchResult, 'matchCount' | 'readMatch'> {
   /** Why the query was not searched. */
@@ -22,15 +26,17 @@ function findRejection(query: string): LookupResult['rejection'] {
 }
 
 /** The index has names only, so "losartana 50 mg" is searched without its strength. */
-function searchDrugs(query: string): SearchResult {
+function searchDrugs(typedQuery: string): SearchResult {
   const rows = openDrugRows();
+  const words = tokenizeText(typedQuery.replace(SPACED_VITAMIN, '$1'));
+  const query = words.join(' ');
   const result = searchTable(rows, query);
-  const words = tokenizeText(query);
-  const nameWords = words.filter((word) => !NON_NAME_WORD.test(word));
+  const name = words
+    .filter((word) => !NON_NAME_WORD.test(word))
+    .join(' ')
+    .replace(CONJUNCTION, '');
   const isFoundAsTyped = result.matchCount > 0 && !result.correctedWord;
-  return isFoundAsTyped || nameWords.length === words.length
-    ? result
-    : searchTable(rows, nameWords.join(' '));
+  return isFoundAsTyped || name === query ? result : searchTable(rows, name);
 }
 
 export function searchLookup(lookupId: LookupId, typedQuery: string): LookupResult {

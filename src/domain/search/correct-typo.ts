@@ -32,11 +32,29 @@ function findCompletion({ words }: SearchIndex, prefix: string): string | undefi
   return word?.startsWith(prefix) ? word : undefined;
 }
 
-/** Prefers whole words; the start of a word serves while the user is still typing it. */
+/** Drops what spellings of one word differ in: its ending, silent and doubled letters, weak vowels. */
+function toSoundKey(word: string): string {
+  return word
+    .replace(/[aeo]*s?$|h|s(?=c)/g, '')
+    .replace(/[aeiouy]+/g, (vowels) => (vowels.includes('a') ? 'a' : 'e'))
+    .replace(/m(?=[^ae])/g, 'n')
+    .replace(/(.)\1/g, '$1');
+}
+
+/** True for "abcesso" and "abscesso" or "agudo" and "aguda"; false for "confusão" and "contusão". */
+export function isSpellingVariant(word: string, otherWord: string): boolean {
+  return toSoundKey(word) === toSoundKey(otherWord);
+}
+
+/**
+ * Prefers whole words; the start of a word serves while the user is still typing it.
+ * A known word is not a typo, so only another spelling or inflection may replace it.
+ */
 function listReplacements(index: SearchIndex, word: string, isKnown: boolean): string[] {
   const prefixes = listEdits(word).filter((edit) => edit !== word && findCompletion(index, edit));
   const wholeWords = prefixes.filter((prefix) => findCompletion(index, prefix) === prefix);
-  return [...new Set(isKnown || wholeWords.length > 0 ? wholeWords : prefixes)];
+  if (isKnown) return [...new Set(wholeWords)].filter((edit) => isSpellingVariant(word, edit));
+  return [...new Set(wholeWords.length > 0 ? wholeWords : prefixes)];
 }
 
 /** Lists the one-letter changes that give queryWords a match, that with the most matches first. */
