@@ -6,9 +6,6 @@ import { Badge } from './badge';
 import { Icon } from './icon';
 import { Text } from './text';
 
-/** Minimum heights. A dense row is as low as a touch target may be. */
-export const OPTION_ROW_HEIGHTS = { regular: 56, dense: 44 };
-
 interface OptionRowProps {
   role: 'radio' | 'checkbox';
   value: string;
@@ -16,6 +13,7 @@ interface OptionRowProps {
   hint?: string;
   badge?: string;
   isSelected: boolean;
+  /** Makes the row as low as a touch target may be. */
   isDense?: boolean;
   hasTopBorder?: boolean;
   onSelect: (value: string) => void;
@@ -34,7 +32,7 @@ export const OptionRow = memo(function OptionRow({
 }: OptionRowProps) {
   const shapeClass = role === 'radio' ? 'rounded-full' : 'rounded-[7px]';
   const markClasses = isSelected ? 'border-primary bg-primary' : 'border-control-border';
-  const paddingClass = isDense ? 'py-px' : 'py-2';
+  const heightClasses = isDense ? 'min-h-11 py-px' : 'min-h-14 py-2';
   const borderClasses = hasTopBorder ? 'border-t border-border' : '';
   return (
     <Pressable
@@ -43,8 +41,7 @@ export const OptionRow = memo(function OptionRow({
       aria-label={label}
       accessibilityHint={[badge, hint].filter(Boolean).join('. ')}
       onPress={() => onSelect(value)}
-      className={`flex-row items-center gap-3 px-3.5 active:opacity-70 ${paddingClass} ${borderClasses} ${isSelected ? 'bg-primary-soft' : 'bg-surface'}`}
-      style={{ minHeight: OPTION_ROW_HEIGHTS[isDense ? 'dense' : 'regular'] }}
+      className={`flex-row items-center gap-3 px-3.5 active:opacity-70 ${heightClasses} ${borderClasses} ${isSelected ? 'bg-primary-soft' : 'bg-surface'}`}
     >
       <View className={`h-6 w-6 items-center justify-center border-2 ${shapeClass} ${markClasses}`}>
         {isSelected && <Icon glyph={Check} size={15} color="onPrimary" strokeWidth={3} />}

@@ -1,13 +1,18 @@
 import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { memo, type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { type BodyRegion, loadBodyRegions } from '@/data/burns/body-tables';
 import { formatQuantity } from '@/domain/numbers/format-number';
 import { removeFloatError } from '@/domain/numbers/rounding';
-import { BURN_DEPTHS, getRegionMark, type RegionMark } from '@/domain/tools/burns/marks';
+import {
+  BURN_DEPTHS,
+  type BurnMarks,
+  getRegionMark,
+  type RegionMark,
+} from '@/domain/tools/burns/marks';
 import {
   DEPTH_LABELS,
   describeFraction,
@@ -73,13 +78,17 @@ const PanelActions = memo(function PanelActions({ canUndo }: { canUndo: boolean 
   );
 });
 
-/** Takes the place of the action bar to edit the region that was tapped last. */
-export function RegionPanel(): ReactNode {
+interface PanelProps {
+  selectedRegionId: string | undefined;
+  marks: BurnMarks;
+  canUndo: boolean;
+}
+
+const Panel = memo(function Panel({ selectedRegionId, marks, canUndo }: PanelProps) {
   const { t } = useTranslation('burns');
   const paddingBottom = useBottomPadding();
-  const canUndo = useCanUndo();
-  const marks = useMarks();
-  const { brush, selectedRegionId, setFraction } = useMarkEditor((editor) => editor);
+  const brush = useMarkEditor((editor) => editor.brush);
+  const setFraction = useMarkEditor((editor) => editor.setFraction);
   const [typedRegionId, setTypedRegionId] = useState<string>();
 
   const region = loadBodyRegions().find(({ id }) => id === selectedRegionId);
@@ -132,5 +141,16 @@ export function RegionPanel(): ReactNode {
         </View>
       )}
     </View>
+  );
+});
+
+/** Takes the place of the action bar to edit the last region tapped, one frame after the diagram. */
+export function RegionPanel(): ReactNode {
+  return (
+    <Panel
+      selectedRegionId={useDeferredValue(useMarkEditor((editor) => editor.selectedRegionId))}
+      marks={useDeferredValue(useMarks())}
+      canUndo={useDeferredValue(useCanUndo())}
+    />
   );
 }

@@ -18,6 +18,18 @@ import { FavouritesGrid } from './favourites-grid';
 import { RecentsRow } from './recents-row';
 import { SearchResults } from './search-results';
 
+const Brand = memo(function Brand() {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-2.5">
+      <Logo size={36} />
+      <Text role="heading" size="title" font="display" color="primary">
+        {t('appName')}
+      </Text>
+    </View>
+  );
+});
+
 const Overview = memo(function Overview({ entries }: { entries: readonly CatalogueEntry[] }) {
   const { t } = useTranslation('home');
   return (
@@ -32,7 +44,7 @@ const Overview = memo(function Overview({ entries }: { entries: readonly Catalog
 });
 
 export function HomeScreen(): ReactNode {
-  const { t } = useTranslation(['home', 'common']);
+  const { t } = useTranslation('home');
   const [query, setQuery] = useState('');
   const gfrDefault = usePreferences(({ settings }) => settings.gfrDefault);
   const entries = useMemo(
@@ -47,12 +59,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen isTab>
       <View className="gap-3.5 px-margin pb-3 pt-3">
-        <View className="flex-row items-center gap-2.5">
-          <Logo size={36} />
-          <Text role="heading" size="title" font="display" color="primary">
-            {t('common:appName')}
-          </Text>
-        </View>
+        <Brand />
         <SearchField placeholder={t('searchPlaceholder')} query={query} onChangeQuery={setQuery} />
       </View>
       {query.trim() === '' ? (

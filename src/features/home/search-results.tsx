@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createCatalogueSearch } from '@/domain/search/search-catalogue';
@@ -13,6 +13,9 @@ import { SectionLabel } from '@/ui/section-label';
 
 import { EntryList } from './entry-list';
 
+/** About as many rows as show above the keyboard. The rest follow a frame later. */
+const FIRST_FRAME_ROW_COUNT = 4;
+
 interface SearchResultsProps {
   entries: readonly CatalogueEntry[];
   query: string;
@@ -23,6 +26,7 @@ export function SearchResults({ entries, query, onClearQuery }: SearchResultsPro
   const { t } = useTranslation(['home', 'common']);
   const searchCatalogue = useMemo(() => createCatalogueSearch(entries), [entries]);
   const matches = searchCatalogue(query);
+  const rowLimit = useDeferredValue(query, '') === query ? undefined : FIRST_FRAME_ROW_COUNT;
 
   if (matches.length === 0) {
     return (
@@ -53,7 +57,7 @@ export function SearchResults({ entries, query, onClearQuery }: SearchResultsPro
   return (
     <>
       <SectionLabel className="mt-1">{t('resultCount', { count: matches.length })}</SectionLabel>
-      <EntryList entries={matches} />
+      <EntryList entries={matches.slice(0, rowLimit)} />
     </>
   );
 }

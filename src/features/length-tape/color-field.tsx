@@ -3,11 +3,12 @@ import { memo, type ReactNode, useCallback } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { ZONE_CARD_COLORS } from '@/domain/tools/length-tape/card-colors';
+import { lengthTapeDefinition } from '@/domain/tools/length-tape/definition';
 import { lengthTapeInputs } from '@/domain/tools/length-tape/inputs';
 import { COLOR_LABELS } from '@/domain/tools/length-tape/strings';
 import { findZoneByLength, ZONE_COLORS, type ZoneColor } from '@/domain/tools/length-tape/zones';
 import { useAnswer } from '@/features/tool/fields/use-answer';
-import { useSessionState, useToolSession } from '@/features/tool/session-context';
+import { useEvaluation, useToolSession } from '@/features/tool/session-context';
 import { Text } from '@/ui/text';
 
 /** Nine swatches in one row would be too narrow for a thumb and for their names. */
@@ -47,12 +48,10 @@ const Swatch = memo(function Swatch({ color, isSelected, onSelect }: SwatchProps
 /** The colours of the tape. The selected one is that of the typed length, or else the tapped one. */
 export function ColorField(): ReactNode {
   const { deactivateInput } = useToolSession();
-  const [entry, updateEntry] = useAnswer('color');
+  const [, updateEntry] = useAnswer('color');
   const selectColor = useCallback((color: ZoneColor) => updateEntry(() => color), [updateEntry]);
-  const lengthColor = useSessionState(({ evaluation: { values } }) =>
-    typeof values.lengthCm === 'number' ? findZoneByLength(values.lengthCm).color : undefined,
-  );
-  const selectedColor = lengthColor ?? entry;
+  const { lengthCm, color: tappedColor } = useEvaluation(lengthTapeDefinition).values;
+  const selectedColor = lengthCm === undefined ? tappedColor : findZoneByLength(lengthCm).color;
 
   return (
     <View

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { listItemNumbers, SUBSCALES } from '@/domain/tools/snap-iv/calculation';
 import { getItemKey, SNAP_ITEMS } from '@/domain/tools/snap-iv/items';
 import { SNAP_STRINGS } from '@/domain/tools/snap-iv/strings';
-import { useSessionState, useToolSession } from '@/features/tool/session-context';
+import { useEvaluation, useSessionState, useToolSession } from '@/features/tool/session-context';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
@@ -55,9 +55,8 @@ function Disclaimer(): ReactNode {
 function JumpButton(): ReactNode {
   const { t } = useTranslation('snap');
   const session = useToolSession();
-  const firstUnansweredItem = useSessionState(({ evaluation }) =>
-    SNAP_ITEMS.find(({ inputKey }) => !(inputKey in evaluation.values)),
-  );
+  const { values } = useEvaluation(session.definition);
+  const firstUnansweredItem = SNAP_ITEMS.find(({ inputKey }) => !(inputKey in values));
   if (!firstUnansweredItem) return <Disclaimer />;
   return (
     <Button

@@ -10,7 +10,7 @@ import { Text } from '@/ui/text';
 
 import { bindAction } from './bind-action';
 import { ScrollTarget } from './scroll-target';
-import { useEvaluation, useSessionState, useToolSession } from './session-context';
+import { useEvaluation, useToolSession } from './session-context';
 
 const NOTICES_KEY = '$notices';
 
@@ -31,8 +31,8 @@ export function Notices(): ReactNode {
 export const WarningsButton = memo(function WarningsButton() {
   const { t } = useTranslation('tool');
   const session = useToolSession();
-  const severities = useSessionState(({ evaluation }) =>
-    listWarnings(evaluation).map(({ severity }) => severity),
+  const severities = listWarnings(useEvaluation(session.definition)).map(
+    ({ severity }) => severity,
   );
   if (severities.length === 0) return null;
 

@@ -13,14 +13,15 @@ import { FadeIn } from '@/ui/fade-in';
 import { StepList } from '@/ui/steps/step-list';
 
 import { ScrollIntoViewContext } from './form-scroll-view';
-import { useEvaluation, useSessionState, useToolSession } from './session-context';
+import { useEvaluation, useToolSession } from './session-context';
 import { offerUndo } from './use-clear-form';
 
 /** Without a result, the steps of the worked example supply the titles and the symbols. */
 function SymbolicSteps({ onShowExample }: { onShowExample: () => void }): ReactNode {
   const { t } = useTranslation(['tool', 'common']);
   const session = useToolSession();
-  const form = useSessionState((state) => state.form);
+  // Not a subscription: the deferred evaluation of the parent already renders this after each edit.
+  const { form } = session.store.getState();
   const exampleForm = createExampleForm(session.definition, form);
   const { outcome } = evaluateTool(session.definition, exampleForm);
 

@@ -48,20 +48,20 @@ export const ToolScreen = memo(function ToolScreen({ tool, saved }: ToolScreenPr
   return (
     <ToolSessionContext value={session}>
       <Provider>
-        <Screen footer={<ToolFooter tool={tool} editors={editors} />}>
-          <ToolHeader tool={tool} />
-          <View className="z-10 px-margin">
-            <ToolResultCard />
-            {Toolbar && <Toolbar />}
-          </View>
-          <FormScrollView>
-            <DeferredEvaluation>
+        <DeferredEvaluation>
+          <Screen footer={<ToolFooter tool={tool} editors={editors} />}>
+            <ToolHeader tool={tool} />
+            <View className="z-10 px-margin">
+              <ToolResultCard />
+              {Toolbar && <Toolbar />}
+            </View>
+            <FormScrollView>
               <OriginBanner savedBanner={saved?.banner} />
               <InputForm customFields={fields} />
               <ResultSections Output={Output} />
-            </DeferredEvaluation>
-          </FormScrollView>
-        </Screen>
+            </FormScrollView>
+          </Screen>
+        </DeferredEvaluation>
       </Provider>
     </ToolSessionContext>
   );

@@ -14,9 +14,14 @@ function measureSegmentDistance(point: Point, start: Point, end: Point): number 
   return Math.hypot(start.x + position * deltaX - point.x, start.y + position * deltaY - point.y);
 }
 
-function measureShapeDistance({ outline }: BodyShape, point: Point): number {
-  const polygon = outline.map(({ x, y }): [number, number] => [x, y]);
-  if (polygonContains(polygon, [point.x, point.y])) return 0;
+function containsPoint({ outline }: BodyShape, point: Point): boolean {
+  return polygonContains(
+    outline.map(({ x, y }) => [x, y]),
+    [point.x, point.y],
+  );
+}
+
+function measureOutlineDistance({ outline }: BodyShape, point: Point): number {
   return Math.min(
     ...outline.map((vertex, index) =>
       measureSegmentDistance(point, outline.at(index - 1) ?? vertex, vertex),
@@ -29,7 +34,9 @@ export function findNearestShape(
   shapes: readonly BodyShape[],
   point: Point,
 ): BodyShape | undefined {
-  const distances = shapes.map((shape) => measureShapeDistance(shape, point));
+  const containingShape = shapes.findLast((shape) => containsPoint(shape, point));
+  if (containingShape) return containingShape;
+  const distances = shapes.map((shape) => measureOutlineDistance(shape, point));
   const minDistance = Math.min(...distances);
-  return minDistance <= MAX_TAP_DISTANCE ? shapes[distances.lastIndexOf(minDistance)] : undefined;
+  return minDistance <= MAX_TAP_DISTANCE ? shapes[distances.indexOf(minDistance)] : undefined;
 }

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { type ReactNode, useDeferredValue, useEffect } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -11,10 +11,9 @@ import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { FadeIn } from '@/ui/fade-in';
 import { Icon } from '@/ui/icon';
-import { OPTION_ROW_HEIGHTS, OptionRow } from '@/ui/option-row';
+import { OptionRow } from '@/ui/option-row';
 import { RowLabel } from '@/ui/row-label';
 import { Text } from '@/ui/text';
-import { useHasPainted } from '@/ui/use-has-painted';
 import { useIsShortScreen } from '@/ui/use-is-short-screen';
 
 import { useSessionState, useToolSession } from '../session-context';
@@ -69,30 +68,6 @@ function RadioList({ inputKey, input, entry, onSelect, isDense }: RadioListProps
   );
 }
 
-/** Reserves the rows' height and mounts them one frame later, so that a tap paints its result first. */
-function DeferredRadioList(props: RadioListProps): ReactNode {
-  const { inputKey, input, isDense } = props;
-  const session = useToolSession();
-  const hasPainted = useHasPainted();
-
-  // Rows with wrapped text exceed the reserved height, so a scroll to this item is repeated.
-  useEffect(() => {
-    if (hasPainted && session.store.getState().scrollRequest?.key === inputKey)
-      session.scrollToInput(inputKey);
-  }, [hasPainted, inputKey, session]);
-
-  const rowHeight = OPTION_ROW_HEIGHTS[isDense ? 'dense' : 'regular'];
-  return (
-    <View style={{ minHeight: rowHeight * input.options.length }}>
-      {hasPainted && (
-        <FadeIn>
-          <RadioList {...props} />
-        </FadeIn>
-      )}
-    </View>
-  );
-}
-
 export function ChoiceRows(props: ChoiceRowsProps): ReactNode {
   return (
     <Card>
@@ -125,12 +100,13 @@ function AnswerSummary({
   );
 }
 
-/** A score item: its options while it is expanded, and its answer afterwards. */
-export function CollapsibleChoice(props: ChoiceRowsProps): ReactNode {
+const CollapsibleItem = memo(function CollapsibleItem({
+  isExpanded,
+  ...props
+}: ChoiceRowsProps & { isExpanded: boolean }) {
   const { inputKey, input, entry } = props;
   const { t } = useTranslation('tool');
   const session = useToolSession();
-  const isExpanded = useSessionState(({ expandedKey }) => expandedKey === inputKey);
   const needsDenseRows = !input.isOptional && input.options.length >= MIN_DENSE_OPTION_COUNT;
   const isDense = useIsShortScreen() && isExpanded && needsDenseRows;
   const answer = input.options.find(({ value }) => value === entry);
@@ -166,7 +142,26 @@ export function CollapsibleChoice(props: ChoiceRowsProps): ReactNode {
           <Icon glyph={isExpanded ? ChevronUp : ChevronDown} size={18} color="muted" />
         )}
       </Pressable>
-      {isExpanded && <DeferredRadioList {...props} isDense={isDense} />}
+      {isExpanded && (
+        <FadeIn>
+          <RadioList {...props} isDense={isDense} />
+        </FadeIn>
+      )}
     </View>
+  );
+});
+
+/**
+ * A score item: its options while it is expanded, and its answer afterwards.
+ * It changes one frame after the result card, so that a tap paints its result first.
+ */
+export function CollapsibleChoice({ entry, ...props }: ChoiceRowsProps): ReactNode {
+  const isExpanded = useSessionState(({ expandedKey }) => expandedKey === props.inputKey);
+  return (
+    <CollapsibleItem
+      {...props}
+      entry={useDeferredValue(entry)}
+      isExpanded={useDeferredValue(isExpanded)}
+    />
   );
 }
