@@ -8,6 +8,8 @@ import type { Reading } from './reading';
 import { TOOL_STRINGS } from './strings';
 
 const THOUSANDS_THRESHOLD = 1000;
+/** Such as "12,500", which is twelve and a half in Portuguese and 12500 in English. */
+const COMMA_GROUPED_NUMBER = /^[1-9]\d{0,2},\d{3}$/;
 
 function getRange(input: NumberInput, unit: Unit): NumberRange {
   const max = convertFromCanonical(input.max, unit);
@@ -42,7 +44,7 @@ function findError(
   displayUnit: Unit,
 ): string | undefined {
   const value = parseQuantity(input, text, entryUnit);
-  const { isInteger } = getRange(input, entryUnit);
+  const { isInteger, max } = getRange(input, entryUnit);
   if (value === null) return isInteger ? TOOL_STRINGS.notAnInteger : TOOL_STRINGS.notANumber;
   if (value < input.min || value > input.max) {
     const rangeText = appendUnit(describeRange(input, displayUnit), displayUnit.label);
@@ -51,7 +53,9 @@ function findError(
   }
   // "2,000" equals the integer 2, but was probably meant as two thousand.
   const hasDecimals = !Number.isInteger(value) || /,\d{3}/.test(text);
-  return isInteger && hasDecimals ? TOOL_STRINGS.notAnInteger : undefined;
+  if (isInteger && hasDecimals) return TOOL_STRINGS.notAnInteger;
+  const isAmbiguous = COMMA_GROUPED_NUMBER.test(text) && Number(text.replace(',', '')) <= max;
+  return isAmbiguous ? TOOL_STRINGS.ambiguousComma : undefined;
 }
 
 export function readNumber(

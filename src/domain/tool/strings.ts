@@ -2,6 +2,7 @@
 export const TOOL_STRINGS = {
   notANumber: 'Digite um único número, como 1,5.',
   notAnInteger: 'Digite um número inteiro, sem casas decimais.',
+  ambiguousComma: 'A vírgula separa os decimais. Digite os milhares sem ela, como 12500.',
   malformedDate: 'Digite a data como dd/mm/aaaa.',
   futureDate: 'A data não pode estar no futuro.',
   malformedTime: 'Digite a hora como hh:mm.',

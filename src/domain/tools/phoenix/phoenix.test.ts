@@ -125,3 +125,17 @@ test('says why a systolic pressure alone does not score', () => {
     'só pontua com a sistólica e a diastólica',
   );
 });
+
+test('refuses a D-dimer of 12,500 ng/mL, which is valid as a decimal and as thousands', () => {
+  const entries = { ...CHILD_ENTRIES, dDimerMgLFeu: '12,500' };
+
+  expect(
+    getOutcome(phoenixDefinition, entries, { units: { dDimerMgLFeu: 'ng/mL' } }).errors,
+  ).toEqual({
+    dDimerMgLFeu: 'A vírgula separa os decimais. Digite os milhares sem ela, como 12500.',
+  });
+});
+
+test('accepts a D-dimer of 12,500 mg/L, which is valid only as a decimal', () => {
+  expect(getPhoenix({ dDimerMgLFeu: '12,500' }).value).toBe(1);
+});
