@@ -86,6 +86,10 @@ export interface IncompleteOutcome {
 export type Outcome<Output = unknown> =
   CompleteOutcome<Output> | NotApplicableOutcome | InvalidOutcome | IncompleteOutcome;
 
+export function findResult<Output>(outcome: Outcome<Output>): ToolResult<Output> | undefined {
+  return outcome.status === 'complete' ? outcome.result : undefined;
+}
+
 /** Rounds value once and takes its text and band from that rounded value. */
 export function presentValue(
   unroundedValue: number,

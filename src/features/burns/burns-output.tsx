@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { findResult } from '@/domain/tool/result';
 import { burnsDefinition } from '@/domain/tools/burns/definition';
 import { useEvaluation } from '@/features/tool/session-context';
 import { DetailCard } from '@/ui/detail-card';
@@ -9,7 +10,7 @@ import { ReferralCard } from './referral-card';
 
 export function BurnsOutput(): ReactNode {
   const { outcome } = useEvaluation(burnsDefinition);
-  const output = outcome.status === 'complete' ? outcome.result.output : undefined;
+  const output = findResult(outcome)?.output;
   return (
     <>
       {output?.fluids && (

@@ -2,6 +2,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { findResult } from '@/domain/tool/result';
 import { cardiacAxisDefinition } from '@/domain/tools/cardiac-axis/definition';
 import { useEvaluation } from '@/features/tool/session-context';
 import { Card } from '@/ui/card';
@@ -13,7 +14,7 @@ import { HexaxialDiagram } from './hexaxial-diagram';
 export function AxisOutput(): ReactNode {
   const { t } = useTranslation('formulas');
   const { outcome } = useEvaluation(cardiacAxisDefinition);
-  const result = outcome.status === 'complete' ? outcome.result : undefined;
+  const result = findResult(outcome);
   return (
     <Card className="gap-2.5 p-4">
       <CardHeading icon={Compass} title={t('axis.title')} />

@@ -2,6 +2,7 @@ import { useDeferredValue } from 'react';
 
 import type { ToolContext, ToolDefinition } from '@/domain/tool/definition';
 import type { Inputs, InputValues } from '@/domain/tool/inputs';
+import { findResult } from '@/domain/tool/result';
 import { useEvaluation, useSessionState } from '@/features/tool/session-context';
 
 interface ChartState<Definitions extends Inputs, Output> {
@@ -19,6 +20,6 @@ export function useChartState<Definitions extends Inputs, Output>(
   return {
     values,
     units,
-    output: outcome.status === 'complete' ? outcome.result.output : undefined,
+    output: findResult(outcome)?.output,
   };
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { findResult } from '@/domain/tool/result';
 import { DUE_AGE_DAYS } from '@/domain/tools/gestational-age/calculation';
 import { gestationalAgeDefinition } from '@/domain/tools/gestational-age/definition';
 import type { PregnancyTimeline } from '@/domain/tools/gestational-age/timeline';
@@ -36,7 +37,7 @@ function TimelineCard({ timeline }: { timeline: PregnancyTimeline }): ReactNode 
 
 export function GestationOutput(): ReactNode {
   const { outcome } = useEvaluation(gestationalAgeDefinition);
-  const timeline = outcome.status === 'complete' ? outcome.result.output : undefined;
+  const timeline = findResult(outcome)?.output;
   return (
     <>
       <ResultDetails />

@@ -3,6 +3,7 @@ import { Fragment, type ReactNode, use, useEffect, useRef, useState } from 'reac
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { findResult } from '@/domain/tool/result';
 import { lengthTapeDefinition } from '@/domain/tools/length-tape/definition';
 import { type Situation, SITUATIONS } from '@/domain/tools/length-tape/situations';
 import { ScrollIntoViewContext } from '@/features/tool/form-scroll-view';
@@ -32,7 +33,7 @@ export function DoseTable(): ReactNode {
   const { t } = useTranslation('tape');
   const { outcome } = useEvaluation(lengthTapeDefinition);
   const [selectedSituation, setSelectedSituation] = useState<Situation>('arrest');
-  const groups = outcome.status === 'complete' ? outcome.result.output : undefined;
+  const groups = findResult(outcome)?.output;
   const hasGroups = groups !== undefined;
   const finalSummary = useSessionState(selectFinalSummary);
   const scrollIntoView = use(ScrollIntoViewContext);

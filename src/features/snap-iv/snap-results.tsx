@@ -2,6 +2,7 @@ import { type ReactNode, use, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { findResult } from '@/domain/tool/result';
 import { snapDefinition, type SnapOutput } from '@/domain/tools/snap-iv/definition';
 import { SNAP_STRINGS } from '@/domain/tools/snap-iv/strings';
 import { ScrollIntoViewContext } from '@/features/tool/form-scroll-view';
@@ -35,6 +36,6 @@ function SubscaleCards({ countGroup, meanRows }: SnapOutput): ReactNode {
 
 export function SnapResults(): ReactNode {
   const { outcome } = useEvaluation(snapDefinition);
-  const output = outcome.status === 'complete' ? outcome.result.output : undefined;
+  const output = findResult(outcome)?.output;
   return output && <SubscaleCards {...output} />;
 }

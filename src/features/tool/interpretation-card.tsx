@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Band } from '@/domain/tool/bands';
+import { findResult } from '@/domain/tool/result';
 import { Card } from '@/ui/card';
 import { CardHeading } from '@/ui/card-heading';
 import { Text } from '@/ui/text';
@@ -54,7 +55,7 @@ export function InterpretationCard(): ReactNode {
   const { t } = useTranslation('tool');
   const { definition } = useToolSession();
   const { outcome, preview } = useEvaluation(definition);
-  const classification = outcome.status === 'complete' ? outcome.result.classification : undefined;
+  const classification = findResult(outcome)?.classification;
   const bands = classification?.bands ?? preview.bands ?? definition.bands;
   const { interpretation } = definition.guide;
   if (bands.length === 0 && !interpretation) return null;
