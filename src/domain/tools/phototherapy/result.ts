@@ -41,10 +41,7 @@ function buildHeadline({
   needsSerum,
 }: Assessment): Headline {
   const margin = calculateMargin(bilirubinMgDl, thresholds[comparedTreatment], unit);
-  const thresholdText = formatBilirubin(
-    getDisplayedValue(thresholds[comparedTreatment], unit),
-    unit,
-  );
+  const threshold = getDisplayedValue(thresholds[comparedTreatment], unit);
   const { thresholdName } = TREATMENT_STRINGS[comparedTreatment];
   return {
     title: PHOTOTHERAPY_STRINGS.difference,
@@ -52,8 +49,8 @@ function buildHeadline({
     valueText: formatWithSign(-margin, unit.decimals),
     unit: unit.label,
     summary: needsSerum
-      ? PHOTOTHERAPY_STRINGS.describeUnconfirmed(thresholdText)
-      : `${PHOTOTHERAPY_STRINGS.sides[getSide(margin)]} ${thresholdName} (${thresholdText})`,
+      ? PHOTOTHERAPY_STRINGS.describeUnconfirmed(formatBilirubin(threshold, unit))
+      : `${PHOTOTHERAPY_STRINGS.sides[getSide(margin)]} ${thresholdName} (${formatNumber(threshold, unit.decimals)})`,
   };
 }
 
