@@ -11,7 +11,7 @@ for (const { id } of loadTools(require)) {
     await openApp(page, `/tool/${id}`);
     await captureScreen(page, `tool-${id}-1-empty`);
     await showExample(page);
-    await captureScreen(page, `tool-${id}-2-example`, getButton(page, 'Sair do exemplo'));
+    await captureScreen(page, `tool-${id}-2-example`, page.getByText('Exemplo', { exact: true }));
     await captureScreen(page, `tool-${id}-3-steps`, getButton(page, 'Como é calculado'));
   });
 }

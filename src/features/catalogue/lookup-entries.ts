@@ -31,7 +31,7 @@ export const LOOKUP_ENTRIES: readonly ScreenEntry[] = [
   {
     id: 'drugs',
     title: 'Medicamentos',
-    subtitle: 'Genéricos, marcas e apresentações',
+    subtitle: 'Genéricos, marcas e bulas',
     shortTitle: 'Medicamentos',
     shortSubtitle: 'Marcas e bulas',
     categories: ['lookups'],

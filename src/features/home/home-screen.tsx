@@ -66,7 +66,7 @@ export function HomeScreen(): ReactNode {
         <Overview entries={entries} />
       ) : (
         <ScreenScrollView>
-          <SearchResults entries={entries} query={query} onClearQuery={() => setQuery('')} />
+          <SearchResults entries={entries} query={query} />
         </ScreenScrollView>
       )}
     </Screen>

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { createCatalogueSearch } from '@/domain/search/search-catalogue';
 import type { CatalogueEntry } from '@/features/catalogue/catalogue-entry';
 import { LOOKUP_ENTRIES } from '@/features/catalogue/lookup-entries';
+import { Banner } from '@/ui/banner';
 import { CardList } from '@/ui/card';
-import { EmptyState } from '@/ui/empty-state';
 import { ListRow } from '@/ui/list-row';
 import { SectionLabel } from '@/ui/section-label';
 
@@ -19,11 +19,10 @@ const FIRST_FRAME_ROW_COUNT = 4;
 interface SearchResultsProps {
   entries: readonly CatalogueEntry[];
   query: string;
-  onClearQuery: () => void;
 }
 
-export function SearchResults({ entries, query, onClearQuery }: SearchResultsProps): ReactNode {
-  const { t } = useTranslation(['home', 'common']);
+export function SearchResults({ entries, query }: SearchResultsProps): ReactNode {
+  const { t } = useTranslation('home');
   const searchCatalogue = useMemo(() => createCatalogueSearch(entries), [entries]);
   const matches = searchCatalogue(query);
   const rowLimit = useDeferredValue(query, '') === query ? undefined : FIRST_FRAME_ROW_COUNT;
@@ -31,6 +30,12 @@ export function SearchResults({ entries, query, onClearQuery }: SearchResultsPro
   if (matches.length === 0) {
     return (
       <>
+        <Banner
+          severity="neutral"
+          icon={SearchX}
+          title={t('noMatchTitle')}
+          text={t('noMatchMessage')}
+        />
         <SectionLabel className="mt-1">{t('searchElsewhere')}</SectionLabel>
         <CardList>
           {LOOKUP_ENTRIES.map(({ id, icon, title, subtitle }) => (
@@ -45,12 +50,6 @@ export function SearchResults({ entries, query, onClearQuery }: SearchResultsPro
             />
           ))}
         </CardList>
-        <EmptyState
-          icon={SearchX}
-          title={t('noMatchTitle')}
-          message={t('noMatchMessage')}
-          action={{ label: t('common:goHome'), onPress: onClearQuery }}
-        />
       </>
     );
   }

@@ -42,7 +42,7 @@ export function ToolResultCard(): ReactNode {
     outcome.status === 'complete' ? [card.valueText, card.unit, card.chip?.label] : [card.summary];
   useAnnouncement(outcome.status === 'incomplete' ? '' : spokenParts.filter(Boolean).join(' '));
 
-  const title = origin === 'example' ? `${t('example')} · ${card.title}` : card.title;
+  const title = origin === 'example' ? t('example') : card.title;
   if (outcome.status === 'notApplicable') {
     return (
       <NotApplicableCard

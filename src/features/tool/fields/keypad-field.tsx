@@ -55,8 +55,10 @@ const FieldLabel = memo(function FieldLabel({ inputKey, input }: KeypadFieldProp
   const format = input.kind === 'number' ? undefined : MOMENT_FORMATS[input.kind];
 
   return (
-    <View className="flex-1 items-start justify-center self-stretch">
-      <View>
+    <View
+      className={`flex-1 justify-center self-stretch ${caption ? 'flex-row items-center gap-1' : 'items-start'}`}
+    >
+      <View className={caption ? 'flex-1' : ''}>
         <RowLabel label={input.label} caption={caption} />
       </View>
       {format && !('hidesShortcut' in input) && (
