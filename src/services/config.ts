@@ -9,16 +9,31 @@ export interface Config {
   labelUrlTemplate?: string;
 }
 
+const httpsUrlSchema = z.string().trim().url().startsWith('https://');
+
+function parseVariable(
+  name: string,
+  value: string | undefined,
+  schema: z.ZodString,
+): string | undefined {
+  if (!value) return undefined;
+  const { data, error } = schema.safeParse(value);
+  if (error) throw new Error(`${name} is "${value}": ${error.flatten().formErrors.join('; ')}`);
+  return data;
+}
+
 /** Reads the values that the bundler inlines from .env. Throws when one is malformed. */
 export function readConfig(): Config {
-  const httpsUrlSchema = z.string().startsWith('https://');
-  return z
-    .object({
-      statsEndpoint: httpsUrlSchema.optional(),
-      labelUrlTemplate: httpsUrlSchema.includes(LABEL_ID_PLACEHOLDER).optional(),
-    })
-    .parse({
-      statsEndpoint: process.env.EXPO_PUBLIC_STATS_ENDPOINT || undefined,
-      labelUrlTemplate: process.env.EXPO_PUBLIC_LABEL_URL_TEMPLATE || undefined,
-    });
+  return {
+    statsEndpoint: parseVariable(
+      'EXPO_PUBLIC_STATS_ENDPOINT',
+      process.env.EXPO_PUBLIC_STATS_ENDPOINT,
+      httpsUrlSchema,
+    ),
+    labelUrlTemplate: parseVariable(
+      'EXPO_PUBLIC_LABEL_URL_TEMPLATE',
+      process.env.EXPO_PUBLIC_LABEL_URL_TEMPLATE,
+      httpsUrlSchema.includes(LABEL_ID_PLACEHOLDER),
+    ),
+  };
 }
