@@ -51,6 +51,15 @@ test('cpr adult', async ({ page }) => {
   await captureScreen(page, 'cpr-10-log-timeline', page.getByText('Linha do tempo'));
 });
 
+test('cpr note', async ({ page }) => {
+  await startCode(page);
+  await getButton(page, 'Anotar').click();
+  await page.getByRole('textbox', { name: 'Nota' }).fill('Intubação com tubo 7,5');
+  await captureScreen(page, 'cpr-note-1-editing');
+  await getButton(page, 'Cancelar').click();
+  await captureScreen(page, 'cpr-note-2-discard');
+});
+
 test('cpr child', async ({ page }) => {
   await startCode(page, '/?notifications=refused');
   await selectOption(page, 'Criança');

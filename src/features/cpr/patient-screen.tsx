@@ -15,6 +15,7 @@ import { RowLabel } from '@/ui/row-label';
 import { Screen, ScreenScrollView } from '@/ui/screen';
 import { goBack, ScreenHeader } from '@/ui/screen-header';
 import { Text } from '@/ui/text';
+import { useAnnouncement } from '@/ui/use-announcement';
 
 import { DilutionBanner, GroupControl } from './patient-controls';
 import { useCodeSession, usePatient } from './session-context';
@@ -44,6 +45,7 @@ function PatientForm(): ReactNode {
   const [isEditing, setIsEditing] = useState(group === 'child' && weightKg === null);
   const reading = readWeight(weightText);
   const error = isEditing && reading.isUnfinished ? undefined : reading.error;
+  useAnnouncement(error ?? reading.caution);
 
   function changeWeight(text: string): void {
     setWeightText(text);

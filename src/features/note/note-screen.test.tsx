@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { AccessibilityInfo, Modal } from 'react-native';
 
 import { enterText, pressButton } from '@test/actions';
+import { showKeyboard } from '@test/keyboard';
 import { flushUpdates, renderApp } from '@test/render-app';
 
 import { openNoteEditor } from './note-request';
@@ -29,6 +30,35 @@ test('keeps an unsaved note when the user goes back and chooses to continue', as
   expect(screen.getByLabelText('Nota')).toHaveDisplayValue('Leito 4');
 });
 
+test('asks about discarding without a second native modal', async () => {
+  await enterText('Nota', 'Leito 4');
+
+  await pressButton('Cancelar');
+
+  expect(screen.getByText('Descartar a nota?')).toBeOnTheScreen();
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+});
+
+test('returns to the note when the user goes back from the question', async () => {
+  await enterText('Nota', 'Leito 4');
+  await pressButton('Cancelar');
+
+  act(() => router.back());
+  await flushUpdates();
+
+  expect(screen.getByLabelText('Nota')).toHaveDisplayValue('Leito 4');
+});
+
+test('announces an oversized note to a screen reader', async () => {
+  await enterText('Nota', 'a'.repeat(501));
+
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'A nota passa de 500 caracteres.',
+  );
+});
+
 test('closes without a question while the note is unchanged', async () => {
   await pressButton('Cancelar');
 
@@ -36,16 +66,7 @@ test('closes without a question while the note is unchanged', async () => {
 });
 
 test("raises the sheet by the keyboard's height", async () => {
-  let container = screen.getByLabelText('Nota');
-  while (!(container.type === 'View' && container.props.onLayout)) container = container.parent;
-  const layout = { x: 0, y: 0, width: 390, height: 844 };
-  fireEvent(container, 'layout', { persist: () => {}, nativeEvent: { layout } });
-
-  await act(async () => {
-    DeviceEventEmitter.emit(Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow', {
-      endCoordinates: { screenY: 508, height: 336 },
-    });
-  });
+  const container = await showKeyboard(screen.getByLabelText('Nota'), { y: 0, height: 844 }, 508);
 
   expect(container).toHaveStyle({ paddingBottom: 336 });
 });

@@ -7,14 +7,26 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { countCharacters, MAX_NOTE_LENGTH } from '@/domain/tool/saved-calculation';
 import { Button } from '@/ui/button';
-import { ConfirmDialog } from '@/ui/confirm-dialog';
+import { ConfirmPrompt } from '@/ui/confirm-dialog';
 import { FadeIn } from '@/ui/fade-in';
 import { useBottomPadding } from '@/ui/screen';
 import { goBack } from '@/ui/screen-header';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
+import { useAnnouncement } from '@/ui/use-announcement';
 
 import { type NoteRequest, useNoteRequest } from './note-request';
+
+function Sheet({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View
+      className="shrink gap-2.5 rounded-t-sheet border-t border-border bg-surface px-margin pt-5"
+      style={{ paddingBottom: useBottomPadding() }}
+    >
+      {children}
+    </View>
+  );
+}
 
 function NoteEditor({
   title,
@@ -30,9 +42,13 @@ function NoteEditor({
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const characterCount = countCharacters(note);
   const isTooLong = characterCount > MAX_NOTE_LENGTH;
+  const saveError = status === 'failed' ? t('note.saveFailed') : '';
+  const errorText = isTooLong ? t('note.tooLong', { max: MAX_NOTE_LENGTH }) : saveError;
+  useAnnouncement(blockedAction ? t('note.discardTitle') : errorText);
 
+  // Going back from the question returns to the note.
   usePreventRemove(note.trim() !== initialNote && status !== 'saved', ({ data }) =>
-    setBlockedAction(data.action),
+    setBlockedAction(blockedAction ? undefined : data.action),
   );
   useEffect(() => {
     if (status === 'saved') goBack();
@@ -46,11 +62,25 @@ function NoteEditor({
     );
   }
 
+  // Not a ConfirmDialog: iOS can freeze when a Modal and the screen under it close together.
+  // https://github.com/software-mansion/react-native-screens/issues/2125
+  if (blockedAction) {
+    return (
+      <Sheet>
+        <ConfirmPrompt
+          title={t('note.discardTitle')}
+          message={t('note.discardMessage')}
+          confirmLabel={t('note.discard')}
+          cancelLabel={t('note.keepEditing')}
+          isDestructive
+          onConfirm={() => navigation.dispatch(blockedAction)}
+          onCancel={() => setBlockedAction(undefined)}
+        />
+      </Sheet>
+    );
+  }
   return (
-    <View
-      className="shrink gap-2.5 rounded-t-sheet border-t border-border bg-surface px-margin pt-5"
-      style={{ paddingBottom: useBottomPadding() }}
-    >
+    <Sheet>
       <View>
         <Text role="heading" size="header" font="strong">
           {title}
@@ -73,9 +103,7 @@ function NoteEditor({
       />
       <View className="flex-row gap-3">
         <Text role="alert" size="caption" color="criticalText" className="flex-1">
-          {isTooLong
-            ? t('note.tooLong', { max: MAX_NOTE_LENGTH })
-            : status === 'failed' && t('note.saveFailed')}
+          {errorText}
         </Text>
         <Text
           size="caption"
@@ -92,18 +120,7 @@ function NoteEditor({
           className="flex-1"
         />
       </View>
-      {blockedAction && (
-        <ConfirmDialog
-          title={t('note.discardTitle')}
-          message={t('note.discardMessage')}
-          confirmLabel={t('note.discard')}
-          cancelLabel={t('note.keepEditing')}
-          isDestructive
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onCancel={() => setBlockedAction(undefined)}
-        />
-      )}
-    </View>
+    </Sheet>
   );
 }
 
