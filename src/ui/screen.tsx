@@ -1,8 +1,10 @@
 import { createContext, type ReactNode, use } from 'react';
-import { ScrollView, type ScrollViewProps, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const MIN_BOTTOM_PADDING = 10;
+/** How far the tab bar's raised button reaches into a tab screen. */
+export const TAB_BUTTON_OVERLAP = 18;
 
 /** An element that every Screen shows between its content and its footer. */
 export const ScreenAccessoryContext = createContext<ReactNode>(null);
@@ -15,15 +17,21 @@ interface ScreenProps {
   isTab?: boolean;
 }
 
-export function Screen({ children, footer, isTab }: ScreenProps): ReactNode {
+export function Screen({ children, footer, isTab = false }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const accessory = use(ScreenAccessoryContext);
   return (
     <View
       className="flex-1 bg-background"
       style={{ paddingTop: insets.top, paddingBottom: footer || isTab ? 0 : insets.bottom }}
     >
-      <View className="flex-1">{children}</View>
-      {use(ScreenAccessoryContext)}
+      {/* The tabs hold the search fields, and the keyboard does not resize an edge-to-edge window. */}
+      <KeyboardAvoidingView behavior="padding" enabled={isTab} className="flex-1">
+        {children}
+      </KeyboardAvoidingView>
+      {accessory && (
+        <View style={{ paddingBottom: isTab ? TAB_BUTTON_OVERLAP : 0 }}>{accessory}</View>
+      )}
       {footer}
     </View>
   );
@@ -49,6 +57,8 @@ export function BottomBar({ children }: { children: ReactNode }): ReactNode {
 export function ScreenScrollView(props: ScrollViewProps): ReactNode {
   return (
     <ScrollView
+      // Lets a hardware keyboard scroll a page that has no control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerClassName="gap-3 px-margin pb-10"

@@ -7,10 +7,10 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/ui/icon';
-import { useBottomPadding } from '@/ui/screen';
+import { TAB_BUTTON_OVERLAP, useBottomPadding } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import type { ColorName } from '@/ui/tokens';
 
@@ -20,6 +20,11 @@ const TABS = [
   { routeName: 'saved', labelKey: 'tabs.saved', icon: Bookmark },
   { routeName: 'settings', labelKey: 'tabs.settings', icon: Settings },
 ] as const;
+
+const styles = StyleSheet.create({
+  bar: { marginTop: -TAB_BUTTON_OVERLAP, pointerEvents: 'box-none' },
+  belowOverlap: { marginTop: TAB_BUTTON_OVERLAP },
+});
 
 function TabLabel({ color, children }: { color: ColorName; children: string }): ReactNode {
   return (
@@ -54,8 +59,8 @@ function CprButton(): ReactNode {
 }
 
 /**
- * The bar's surface starts below its top edge, so that the raised button lies inside the bar:
- * Android drops a touch outside the bounds of a parent.
+ * The bar's top band overlaps the screen, so that the raised button lies inside its parent's
+ * bounds. The band is transparent and passes other touches through.
  */
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
@@ -84,13 +89,17 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   return (
     <View
       role="tablist"
-      className="flex-row bg-background px-1"
-      style={{ paddingBottom: useBottomPadding() }}
+      className="flex-row px-1"
+      style={[styles.bar, { paddingBottom: useBottomPadding() }]}
     >
-      <View className="absolute bottom-0 left-0 right-0 top-[18px] rounded-t-result bg-tab-bar" />
-      <View className="mt-[18px] flex-1 flex-row">{tabs.slice(0, 2)}</View>
+      <View className="absolute inset-0 rounded-t-result bg-tab-bar" style={styles.belowOverlap} />
+      <View className="flex-1 flex-row" style={styles.belowOverlap}>
+        {tabs.slice(0, 2)}
+      </View>
       <CprButton />
-      <View className="mt-[18px] flex-1 flex-row">{tabs.slice(2)}</View>
+      <View className="flex-1 flex-row" style={styles.belowOverlap}>
+        {tabs.slice(2)}
+      </View>
     </View>
   );
 }
