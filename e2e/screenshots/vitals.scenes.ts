@@ -6,7 +6,7 @@ import { captureScreen } from './capture';
 
 async function countBeats(page: Page, tapCount: number): Promise<void> {
   await getButton(page, 'Iniciar').click();
-  await getButton(page, /^Toque a cada/).click({ clickCount: tapCount, delay: 70 });
+  await getButton(page, /Toque a cada/).click({ clickCount: tapCount, delay: 70 });
 }
 
 test('vitals', async ({ page }) => {

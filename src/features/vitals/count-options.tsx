@@ -90,7 +90,11 @@ export function CountOptions(): ReactNode {
   const isLocked = useVitals(({ count }) => count.status === 'counting');
   return (
     <View
-      aria-hidden={isLocked}
+      role="group"
+      aria-disabled={isLocked}
+      // On a phone the disabled state does not reach the children, which a screen reader could press.
+      accessibilityElementsHidden={isLocked}
+      importantForAccessibility={isLocked ? 'no-hide-descendants' : 'auto'}
       className={`gap-3 ${isLocked ? 'opacity-40' : ''}`}
       pointerEvents={isLocked ? 'none' : 'auto'}
     >

@@ -2,13 +2,13 @@ import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import PointerOff from 'lucide-react-native/icons/pointer-off';
 import TimerOff from 'lucide-react-native/icons/timer-off';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { ProgressRing } from '@/ui/progress-ring';
+import { useAnnouncement } from '@/ui/use-announcement';
 
 import { RingLayout, useRingDimensions } from './ring-layout';
 import { useCountFigures } from './use-count-figures';
@@ -27,10 +27,7 @@ export function CountOutcome({ status }: { status: keyof typeof ICONS }): ReactN
   const ring = useRingDimensions();
   const isFinished = status === 'finished';
   const title = t(`outcomes.${status}.title`, figures);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <Card className="grow">

@@ -78,7 +78,6 @@ export function TapArea(): ReactNode {
       />
       <Pressable
         role="button"
-        aria-label={instruction}
         onPressIn={handleTap}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleTap}

@@ -11,7 +11,7 @@ async function renderVitals() {
   return renderApp('/vitals', await createFakeServices({ getNowMs: () => Date.now() }));
 }
 
-const getTapArea = () => screen.getByLabelText(/^Toque /);
+const getTapArea = () => screen.getByRole('button', { name: /^Toque / });
 const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 /** Starts the count with one tap, then taps tapCount times. */
