@@ -40,7 +40,8 @@ export function AdrenalineCard({ isCompact }: { isCompact: boolean }): ReactNode
     <View accessible className={`self-stretch ${layoutClasses} ${fillClass}`}>
       <Icon glyph={glyph} size={22} color={color} />
       <View className="shrink">
-        <Text font="strong" color={color}>
+        {/* The width limit breaks the line before "3–5 min" instead of inside it. */}
+        <Text font="strong" color={color} className={isCompact ? 'max-w-36' : ''}>
           {STRINGS.adrenalineStages[stage]}
         </Text>
         <AdrenalineClock color={color} />

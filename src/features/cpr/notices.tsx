@@ -39,6 +39,14 @@ export function WriteFailureNotices(): ReactNode {
   ));
 }
 
+export function useHasNotificationNotice(): boolean {
+  return useStore(
+    useCodeSession().scheduler.store,
+    ({ permission, hasFailed }) =>
+      hasFailed || permission === 'askable' || permission === 'refused',
+  );
+}
+
 /** Explains why no alert will arrive in the background, and leads to the remedy. */
 export function NotificationNotice(): ReactNode {
   const { t } = useTranslation('cpr');
@@ -46,12 +54,13 @@ export function NotificationNotice(): ReactNode {
   const { scheduler } = useCodeSession();
   const isRunning = useIsCodeRunning();
   const permission = useStore(scheduler.store, (state) => state.permission);
-  const hasFailed = useStore(scheduler.store, (state) => state.hasFailed);
+  const hasNotice = useHasNotificationNotice();
   const banner = { severity: 'warning', icon: BellOff, title: t('notifications.title') } as const;
   const openSettings = (): void => void notifications.openSettings().catch(reportSettingsFailure);
 
+  if (!hasNotice) return null;
   if (permission === null || permission === 'granted') {
-    return hasFailed && <Banner {...banner} text={t('notifications.scheduleFailed')} />;
+    return <Banner {...banner} text={t('notifications.scheduleFailed')} />;
   }
   // During a code the whole banner is the button, which leaves more room for the log.
   if (isRunning) {

@@ -16,7 +16,7 @@ import { AdrenalineCard } from './adrenaline-card';
 import { CycleRing } from './cycle-ring';
 import { EventButtons } from './event-buttons';
 import { IdleOffer } from './idle-offer';
-import { NotificationNotice, WriteFailureNotices } from './notices';
+import { NotificationNotice, useHasNotificationNotice, WriteFailureNotices } from './notices';
 import { DilutionBanner, PatientRow } from './patient-controls';
 import { RecentEvents } from './recent-events';
 import { RunningHeader } from './running-header';
@@ -24,6 +24,21 @@ import { useCodeSession, useCodeState, usePatient } from './session-context';
 
 /** On a narrower screen the three chips fit only without the metronome's rate. */
 const FULL_CHIPS_MIN_WIDTH = 380;
+
+/** The clocks go side by side when the banners would push the log under the buttons. */
+function Clocks(): ReactNode {
+  const hasNotice = useHasNotificationNotice();
+  const hasPromptAndEvents = useCodeState(
+    ({ code }) => code !== null && code.log.patient.group !== 'adult' && code.log.events.length > 0,
+  );
+  const isCompact = useIsShortScreen() || hasNotice || hasPromptAndEvents;
+  return (
+    <View className={`items-center gap-2.5 ${isCompact ? 'flex-row' : ''}`}>
+      <CycleRing isCompact={isCompact} />
+      <AdrenalineCard isCompact={isCompact} />
+    </View>
+  );
+}
 
 /** Asks for what the doses still need. Afterwards the patient changes only through the header. */
 function PatientPrompt(): ReactNode {
@@ -107,15 +122,11 @@ function EndBar({ onEnd }: { onEnd: () => void }): ReactNode {
 
 /** The event buttons are pinned, so that no banner moves them under a finger. */
 export function RunningScreen({ onEnd }: { onEnd: () => void }): ReactNode {
-  const isCompact = useIsShortScreen();
   return (
     <Screen footer={<EndBar onEnd={onEnd} />}>
       <RunningHeader />
       <ScreenScrollView contentContainerClassName="gap-2 px-margin pb-1">
-        <View className={`items-center gap-2.5 ${isCompact ? 'flex-row' : ''}`}>
-          <CycleRing isCompact={isCompact} />
-          <AdrenalineCard isCompact={isCompact} />
-        </View>
+        <Clocks />
         <IdleOffer />
         <WriteFailureNotices />
         <PatientPrompt />

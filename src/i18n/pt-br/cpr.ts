@@ -84,7 +84,7 @@ export const cpr = {
       rows: [
         {
           label: 'Compressões',
-          caption: 'Ao menos ⅓ do tórax',
+          caption: 'Ao menos ⅓ do diâmetro AP do tórax',
           valueText: '100–120',
           unit: 'por minuto',
         },
