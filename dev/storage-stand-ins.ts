@@ -4,6 +4,7 @@ import { MINUTE_MS } from '@/domain/cpr/duration';
 import type { SavedCalculation } from '@/domain/tool/saved-calculation';
 import { ldlTool } from '@/domain/tools/ldl';
 import { CATALOGUE } from '@/features/catalogue/catalogue';
+import { isToolEntry } from '@/features/catalogue/catalogue-entry';
 import type { Services } from '@/services/services';
 import { writeCodeLog } from '@/storage/code-logs';
 import { createDatabase, type SqlExecutor } from '@/storage/database';
@@ -24,9 +25,7 @@ const ROW_INTERVAL_MS = 347 * MINUTE_MS;
 /** Inserts one CPR log, and rowCount calculations that cycle through the tools. */
 async function insertSampleRows(database: SqlExecutor, rowCount: number): Promise<void> {
   const nowMs = Date.now();
-  const samples = CATALOGUE.filter((entry) => 'getDefinition' in entry).map((tool) =>
-    createSampleCalculation(tool, nowMs),
-  );
+  const samples = CATALOGUE.filter(isToolEntry).map((tool) => createSampleCalculation(tool, nowMs));
   const cycleCount = Math.ceil(rowCount / samples.length);
   const rows = Array.from({ length: cycleCount }, () => samples)
     .flat()

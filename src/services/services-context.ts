@@ -1,11 +1,10 @@
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 
 import type { Services } from './services';
+import { useRequiredContext } from './use-required-context';
 
 export const ServicesContext = createContext<Services | null>(null);
 
 export function useServices(): Services {
-  const services = use(ServicesContext);
-  if (!services) throw new Error('useServices requires a ServicesContext provider');
-  return services;
+  return useRequiredContext(ServicesContext, 'ServicesContext');
 }

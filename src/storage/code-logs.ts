@@ -8,7 +8,7 @@ import {
   hasRosc,
   type Patient,
 } from '@/domain/cpr/code-log';
-import type { CodeLogSummary } from '@/domain/cpr/summary';
+import type { CodeLogSummary } from '@/domain/cpr/log-summary';
 
 import type { SqlExecutor } from './database';
 

@@ -6,8 +6,6 @@ import type { Severity } from '@/domain/tool/bands';
 import { Text } from './text';
 import { useColors } from './theme';
 
-const TRANSLUCENT_FILL = '#FFFFFF24';
-
 interface SeverityChipProps {
   label: string;
   /** Without it the chip is translucent, for a status on the result card. */
@@ -25,7 +23,7 @@ export const SeverityChip = memo(function SeverityChip({
     <View
       className={`shrink rounded-field border ${isSmall ? 'px-2 py-px' : 'px-2.5 py-[3px]'}`}
       style={{
-        backgroundColor: severity ? colors[`${severity}Fill`] : TRANSLUCENT_FILL,
+        backgroundColor: severity ? colors[`${severity}Fill`] : colors.whiteOverlay,
         borderColor: severity === 'neutral' ? colors.border : 'transparent',
       }}
     >

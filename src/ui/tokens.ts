@@ -1,5 +1,6 @@
 const FIXED_COLORS = {
   white: '#FFFFFF',
+  whiteOverlay: '#FFFFFF29',
   controlBorder: '#7C928C',
   tabBar: '#0A5C5A',
   tabBarInactive: '#C8E6E1',

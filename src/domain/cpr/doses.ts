@@ -4,7 +4,7 @@ import { describeDose, describeDoseRule } from '@/domain/resuscitation/paediatri
 import type { DetailRow } from '@/domain/tool/result';
 
 import type { Patient } from './code-log';
-import { STRINGS } from './strings';
+import { CPR_STRINGS } from './strings';
 
 export const TREATMENTS = ['shock', 'adrenaline', 'amiodarone'] as const;
 export type Treatment = (typeof TREATMENTS)[number];
@@ -44,11 +44,11 @@ export function describeNextDose(
 ): string {
   const ordinalText =
     treatment === 'shock'
-      ? STRINGS.describeShockNumber(givenCount + 1)
-      : STRINGS.describeDoseNumber(givenCount + 1);
+      ? CPR_STRINGS.describeShockNumber(givenCount + 1)
+      : CPR_STRINGS.describeDoseNumber(givenCount + 1);
   if (group === null) return ordinalText;
   if (treatment === 'amiodarone' && givenCount >= MAX_AMIODARONE_COUNTS[group]) {
-    return STRINGS.maxDoseReached;
+    return CPR_STRINGS.maxDoseReached;
   }
   const doseText =
     group === 'adult'
@@ -61,11 +61,11 @@ export function describeNextDose(
 function describeChildDetail(doseId: DoseId, weightKg: number | null): string | undefined {
   if (weightKg === null) {
     const { maxDoseText } = describeDoseRule(doseId);
-    return maxDoseText ? STRINGS.describeMaxDose(maxDoseText) : undefined;
+    return maxDoseText ? CPR_STRINGS.describeMaxDose(maxDoseText) : undefined;
   }
   const { volumeText, concentrationText } = describeDose(doseId, weightKg);
   return volumeText && concentrationText
-    ? STRINGS.describeVolume(volumeText, concentrationText)
+    ? CPR_STRINGS.describeVolume(volumeText, concentrationText)
     : undefined;
 }
 
@@ -87,8 +87,8 @@ export function listDoseRows({ group, weightKg }: Patient): DetailRow[] {
             unit: describeChildDetail(doseId, weightKg),
           }));
     return amounts.map((amount, index) => ({
-      label: STRINGS.treatments[treatment],
-      caption: STRINGS.doseCaptions[group][treatment][index],
+      label: CPR_STRINGS.treatments[treatment],
+      caption: CPR_STRINGS.doseCaptions[group][treatment][index],
       ...amount,
     }));
   });

@@ -7,7 +7,7 @@ import {
 } from './alerts';
 import { formatShortDuration, SECOND_MS } from './duration';
 import { type CodeStatus, CYCLE_MS } from './status';
-import { STRINGS } from './strings';
+import { CPR_STRINGS } from './strings';
 
 /** iOS keeps 64 pending notifications. */
 const MAX_NOTIFICATION_COUNT = 60;
@@ -27,21 +27,24 @@ export interface ScheduledNotification extends AlertText {
 /** Words the adrenaline reminder as it stands at elapsedMs. */
 export function describeAdrenaline(status: CodeStatus, elapsedMs: number): AlertText {
   const stage = getAdrenalineStage(status, elapsedMs);
-  const title = STRINGS.adrenalineStages[stage];
+  const title = CPR_STRINGS.adrenalineStages[stage];
   const waitText = formatShortDuration(getAdrenalineWaitMs(status, elapsedMs));
   const hasDose = status.lastAdrenalineMs !== null;
   if (stage === 'paused') {
-    return { title, body: hasDose ? STRINGS.describeLastAdrenaline(waitText) : STRINGS.noDose };
+    return {
+      title,
+      body: hasDose ? CPR_STRINGS.describeLastAdrenaline(waitText) : CPR_STRINGS.noDose,
+    };
   }
   return {
     title,
-    body: hasDose ? STRINGS.describeLastDose(waitText) : STRINGS.describeNoDose(waitText),
+    body: hasDose ? CPR_STRINGS.describeLastDose(waitText) : CPR_STRINGS.describeNoDose(waitText),
   };
 }
 
 function describeAlert(status: CodeStatus, alert: CodeAlert): AlertText {
   return alert.kind === 'cycle'
-    ? { title: STRINGS.describeCycleEnd(alert.cycleNumber), body: STRINGS.cycleEndAction }
+    ? { title: CPR_STRINGS.describeCycleEnd(alert.cycleNumber), body: CPR_STRINGS.cycleEndAction }
     : describeAdrenaline(status, alert.elapsedMs);
 }
 

@@ -1,8 +1,8 @@
 import { advanceTo, buildCode } from '@test/cpr-codes';
 
+import { describeCodeLogSummary } from './log-summary';
 import { formatCodeReport } from './report';
 import { closeAbandonedLog, closeLog } from './running-code';
-import { describeCodeLogSummary } from './summary';
 
 test('formats a log for the medical record', () => {
   const code = buildCode(

@@ -1,5 +1,6 @@
+import { replaceSpecialSigns } from '@/domain/tool/report';
 import { formatDate, formatTime, padTwoDigits } from '@/domain/dates/date-text';
-import { formatQuantity, NO_BREAK_SPACE } from '@/domain/numbers/format-number';
+import { formatQuantity } from '@/domain/numbers/format-number';
 import type { DetailRow } from '@/domain/tool/result';
 
 import {
@@ -12,7 +13,7 @@ import {
 } from './code-log';
 import { TREATMENTS } from './doses';
 import { formatDuration } from './duration';
-import { STRINGS } from './strings';
+import { CPR_STRINGS } from './strings';
 import { buildTimeline } from './timeline';
 
 /** Formats the local clock time as hh:mm:ss. */
@@ -28,13 +29,13 @@ function formatMoment(timeMs: number): string {
 /** For example "criança, 10,5 kg". Undefined until a group is chosen. */
 export function describePatient({ group, weightKg }: Patient): string | undefined {
   if (group === null) return undefined;
-  const groupText = STRINGS.groups[group];
+  const groupText = CPR_STRINGS.groups[group];
   return weightKg === null ? groupText : `${groupText}, ${formatQuantity(weightKg, 'kg', 3)}`;
 }
 
 export function describeOutcome(events: readonly CodeEvent[]): string {
-  if (hasRosc(events)) return STRINGS.rosc;
-  return countEvents(events, 'rosc') > 0 ? STRINGS.arrestAfterRosc : STRINGS.roscNotLogged;
+  if (hasRosc(events)) return CPR_STRINGS.rosc;
+  return countEvents(events, 'rosc') > 0 ? CPR_STRINGS.arrestAfterRosc : CPR_STRINGS.roscNotLogged;
 }
 
 /** Lists how many times each treatment was logged, and when first. */
@@ -42,8 +43,8 @@ export function listTreatmentTotals(events: readonly CodeEvent[]): DetailRow[] {
   return TREATMENTS.map((treatment) => {
     const firstEvent = events.find(({ type }) => type === treatment);
     return {
-      label: STRINGS.totals[treatment],
-      caption: firstEvent && STRINGS.describeFirstTime(formatDuration(firstEvent.elapsedMs)),
+      label: CPR_STRINGS.totals[treatment],
+      caption: firstEvent && CPR_STRINGS.describeFirstTime(formatDuration(firstEvent.elapsedMs)),
       valueText: String(countEvents(events, treatment)),
     };
   });
@@ -52,15 +53,15 @@ export function listTreatmentTotals(events: readonly CodeEvent[]): DetailRow[] {
 /** Formats log as plain text for the medical record. */
 export function formatCodeReport(log: EndedCodeLog): string {
   const { startedAtMs, endedAtMs, patient, events, note } = log;
-  const labels = STRINGS.report;
+  const labels = CPR_STRINGS.report;
   const endLines = isAbandoned(events)
     ? [`${labels.end}: ${labels.unknown}`]
     : [
         `${labels.end}: ${formatMoment(endedAtMs)}`,
         `${labels.duration}: ${formatDuration(endedAtMs - startedAtMs)}`,
       ];
-  return [
-    STRINGS.logTitle,
+  const lines = [
+    CPR_STRINGS.logTitle,
     `${labels.patient}: ${describePatient(patient) ?? labels.unknown}`,
     `${labels.start}: ${formatMoment(startedAtMs)}`,
     ...endLines,
@@ -71,8 +72,7 @@ export function formatCodeReport(log: EndedCodeLog): string {
       ({ elapsedMs, label }) =>
         `${formatClockTime(startedAtMs + elapsedMs)} (${formatDuration(elapsedMs)}) ${label}`,
     ),
-    ...(note ? ['', STRINGS.describeNote(note)] : []),
-  ]
-    .join('\n')
-    .replaceAll(NO_BREAK_SPACE, ' ');
+    ...(note ? ['', CPR_STRINGS.describeNote(note)] : []),
+  ];
+  return replaceSpecialSigns(lines.join('\n'));
 }

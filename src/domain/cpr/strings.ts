@@ -1,4 +1,4 @@
-export const STRINGS = {
+export const CPR_STRINGS = {
   logTitle: 'Registro de PCR',
   groups: { adult: 'adulto', child: 'criança' },
   treatments: { shock: 'Choque', adrenaline: 'Adrenalina', amiodarone: 'Amiodarona' },

@@ -1,28 +1,21 @@
-import type { EndedCodeLog } from './code-log';
-import { formatDuration } from './duration';
-import { STRINGS } from './strings';
+import type { ToolSummary } from '@/domain/tool/summary';
 
-export interface CodeLogSummary extends Pick<
-  EndedCodeLog,
-  'id' | 'startedAtMs' | 'endedAtMs' | 'note'
-> {
-  shockCount: number;
-  hasRosc: boolean;
-}
-
-export interface SummaryDescription {
-  title: string;
-  /** For example "14:20". */
-  duration: string;
-  /** For example "3 choques · RCE". */
-  outcome: string;
-}
-
-export function describeCodeLogSummary(summary: CodeLogSummary): SummaryDescription {
-  const circulation = summary.hasRosc ? STRINGS.rosc : STRINGS.noRosc;
-  return {
-    title: STRINGS.logTitle,
-    duration: formatDuration(summary.endedAtMs - summary.startedAtMs),
-    outcome: `${STRINGS.describeShockCount(summary.shockCount)} · ${circulation}`,
-  };
-}
+export const cprSummary: ToolSummary = {
+  id: 'cpr',
+  title: 'Cronômetro de PCR',
+  subtitle: 'Ciclos, adrenalina e registro da RCP',
+  shortTitle: 'PCR',
+  shortSubtitle: 'Cronômetro',
+  categories: ['timers', 'emergency'],
+  synonyms: [
+    'RCP',
+    'parada cardiorrespiratória',
+    'parada cardíaca',
+    'reanimação',
+    'ressuscitação',
+    'ACLS',
+    'PALS',
+    'código azul',
+    'metrônomo',
+  ],
+};

@@ -3,7 +3,7 @@ import type { NumberInput } from '@/domain/tool/inputs';
 import { describeRange, readNumber } from '@/domain/tool/read-number';
 import type { Reading } from '@/domain/tool/reading';
 
-import { STRINGS } from './strings';
+import { CPR_STRINGS } from './strings';
 
 const [KILOGRAM] = WEIGHT_INPUT.units;
 
@@ -12,8 +12,8 @@ const CHILD_WEIGHT_INPUT: NumberInput = {
   units: [KILOGRAM],
   max: 100,
   cautions: [
-    { below: 3, message: STRINGS.lowWeightCaution },
-    { above: 50, message: STRINGS.highWeightCaution },
+    { below: 3, message: CPR_STRINGS.lowWeightCaution },
+    { above: 50, message: CPR_STRINGS.highWeightCaution },
   ],
 };
 

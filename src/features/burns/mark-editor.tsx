@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, use, useMemo, useState } from 'react';
+import { createContext, type ReactNode, useMemo, useState } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { AGE_COLUMNS, type AgeColumn } from '@/data/burns/body-tables';
@@ -14,6 +14,7 @@ import {
 import { useHaptics } from '@/features/shell/use-haptics';
 import { useSessionState, useToolSession } from '@/features/tool/session-context';
 import type { ToolSession } from '@/features/tool/tool-session';
+import { useRequiredContext } from '@/services/use-required-context';
 
 export type Brush = BurnDepth | 'eraser';
 
@@ -80,9 +81,7 @@ export function MarkEditorProvider({ children }: { children: ReactNode }): React
 }
 
 export function useMarkEditor<Selection>(select: (editor: MarkEditor) => Selection): Selection {
-  const editor = use(MarkEditorContext);
-  if (!editor) throw new Error('useMarkEditor requires a MarkEditorProvider');
-  return useStore(editor, select);
+  return useStore(useRequiredContext(MarkEditorContext, 'MarkEditorContext'), select);
 }
 
 function useMarksEntry(): string {

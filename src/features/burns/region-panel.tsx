@@ -25,6 +25,7 @@ import { RowLabel } from '@/ui/row-label';
 import { useBottomPadding } from '@/ui/screen';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { SHADOWS } from '@/ui/tokens';
+import { useBackPress } from '@/ui/use-back-press';
 
 import { useAgeColumn, useCanUndo, useMarkEditor, useMarks } from './mark-editor';
 import { TypedFraction } from './typed-fraction';
@@ -146,6 +147,7 @@ const Panel = memo(function Panel({ selectedRegionId, marks, canUndo }: PanelPro
 
 /** Takes the place of the action bar to edit the last region tapped, one frame after the diagram. */
 export function RegionPanel(): ReactNode {
+  useBackPress(useToolSession().deactivateInput);
   return (
     <Panel
       selectedRegionId={useDeferredValue(useMarkEditor((editor) => editor.selectedRegionId))}

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { createFixedUnit } from '@/domain/numbers/units';
 import type { NumberInput } from '@/domain/tool/inputs';
 import { readNumber } from '@/domain/tool/read-number';
-import { FieldMessage } from '@/features/tool/fields/field-message';
+import { FieldMessage } from '@/ui/keypad/field-message';
 import { type KeypadInputHandle, KeypadTextInput } from '@/ui/keypad/keypad-text-input';
 import { NumericKeypad } from '@/ui/keypad/numeric-keypad';
+import { UnitLabel } from '@/ui/keypad/unit-label';
 import { RowLabel } from '@/ui/row-label';
-import { Text } from '@/ui/text';
 
 interface TypedFractionProps {
   regionName: string;
@@ -59,9 +59,7 @@ export function TypedFraction({
               onChangeText={setText}
               onSubmit={submitText}
             >
-              <Text size="caption" color="muted" className="pl-1.5 pr-3">
-                {unit.label}
-              </Text>
+              <UnitLabel>{unit.label}</UnitLabel>
             </KeypadTextInput>
           </View>
         </View>

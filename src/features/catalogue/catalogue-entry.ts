@@ -20,6 +20,10 @@ export interface ScreenEntry extends ToolSummary {
 
 export type CatalogueEntry = ToolEntry | ScreenEntry;
 
+export function isToolEntry(entry: CatalogueEntry): entry is ToolEntry {
+  return 'getDefinition' in entry;
+}
+
 export function openEntry(entry: CatalogueEntry): void {
-  router.navigate('href' in entry ? entry.href : `/tool/${entry.id}`);
+  router.navigate(isToolEntry(entry) ? `/tool/${entry.id}` : entry.href);
 }

@@ -36,7 +36,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import Weight from 'lucide-react-native/icons/weight';
 import Wind from 'lucide-react-native/icons/wind';
 
-import { cprSummary } from '@/domain/cpr/tool-summary';
+import { cprSummary } from '@/domain/cpr/summary';
 import { alvaradoTool } from '@/domain/tools/alvarado';
 import { anionGapTool } from '@/domain/tools/anion-gap';
 import { apgarTool } from '@/domain/tools/apgar';

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import { getAdrenalineStage } from '@/domain/cpr/alerts';
 import { describeAdrenaline } from '@/domain/cpr/notifications';
-import { STRINGS } from '@/domain/cpr/strings';
+import { CPR_STRINGS } from '@/domain/cpr/strings';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import type { ColorName } from '@/ui/tokens';
@@ -42,7 +42,7 @@ export function AdrenalineCard({ isCompact }: { isCompact: boolean }): ReactNode
       <View className="shrink">
         {/* The width limit breaks the line before "3–5 min" instead of inside it. */}
         <Text font="strong" color={color} className={isCompact ? 'max-w-36' : ''}>
-          {STRINGS.adrenalineStages[stage]}
+          {CPR_STRINGS.adrenalineStages[stage]}
         </Text>
         <AdrenalineClock color={color} />
       </View>

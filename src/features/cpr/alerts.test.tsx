@@ -58,15 +58,31 @@ describe('in the app', () => {
 
     expect([...keepAwakeTags]).toEqual([]);
   });
+});
 
-  test('a 90-minute code sounds and logs 45 cycles, and still schedules ahead', async () => {
+describe('a 90-minute code', () => {
+  async function runLongCode() {
     const services = await renderRunningCode();
-
     for (let minute = 0; minute < 90; minute++) await advanceClock(services, 60);
+    return services;
+  }
+
+  test('shows the hours', async () => {
+    await runLongCode();
 
     expect(screen.getByRole('timer')).toHaveTextContent('1:30:00');
+  });
+
+  test('sounds and logs each of its 45 cycles', async () => {
+    const services = await runLongCode();
+
     expect(services.sounds.playedTones.filter((tone) => tone === 'cycle')).toHaveLength(45);
     expect((await readStoredEvents(services))[0]).toHaveLength(45);
+  });
+
+  test('still schedules notifications ahead', async () => {
+    const services = await runLongCode();
+
     expect(listSchedule(services).at(-1)).toBe('12600 Fim do ciclo 105');
   });
 });

@@ -11,10 +11,11 @@ import {
   formatCodeReport,
   listTreatmentTotals,
 } from '@/domain/cpr/report';
-import { STRINGS } from '@/domain/cpr/strings';
+import { CPR_STRINGS } from '@/domain/cpr/strings';
 import { formatDate, formatTime } from '@/domain/dates/date-text';
+import { NoteCard } from '@/features/note/note-card';
 import { ReadFailure } from '@/features/saved/read-failure';
-import { NoteCard, RecordActionBar } from '@/features/saved/record-actions';
+import { RecordActionBar } from '@/features/saved/record-action-bar';
 import { useAppStorage } from '@/features/shell/app-storage';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
 import { useStoredQuery } from '@/features/shell/use-stored-query';
@@ -77,7 +78,7 @@ export function CodeLogScreen(): ReactNode {
   );
   return (
     <Screen footer={footer}>
-      <ScreenHeader title={STRINGS.logTitle} />
+      <ScreenHeader title={CPR_STRINGS.logTitle} />
       {log && <TimelineList log={log} header={<LogSummary log={log} />} />}
       {query.status === 'failed' && <ReadFailure onRetry={reloadLog} />}
     </Screen>

@@ -21,7 +21,7 @@ import { createLogWriter, type LogWriter } from './log-writer';
 import { createNotificationScheduler, type NotificationScheduler } from './notification-scheduler';
 import { reportSoundFailure } from './report-failure';
 
-export interface SessionState {
+export interface CodeSessionState {
   /** False until the database has been searched for a running code. */
   isLoaded: boolean;
   code: RunningCode | null;
@@ -33,7 +33,7 @@ export interface SessionState {
 
 /** The CPR timer. It lives as long as the app, whichever screen is open. */
 export interface CodeSession {
-  store: StoreApi<SessionState>;
+  store: StoreApi<CodeSessionState>;
   writer: LogWriter;
   scheduler: NotificationScheduler;
   loadRunningCode(): Promise<void>;
@@ -54,7 +54,7 @@ export interface CodeSession {
 const IDLE_STATE = { code: null, draftPatient: UNKNOWN_PATIENT, isMetronomeOn: false };
 
 export function createCodeSession(services: Services, database: Database): CodeSession {
-  const store = createStore<SessionState>(() => ({
+  const store = createStore<CodeSessionState>(() => ({
     ...IDLE_STATE,
     isLoaded: false,
     isInBackground: false,

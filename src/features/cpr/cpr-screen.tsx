@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { cprSummary } from '@/domain/cpr/tool-summary';
+import { cprSummary } from '@/domain/cpr/summary';
 import { useRecordOpen } from '@/features/catalogue/use-record-open';
 import { ScreenAccessoryContext } from '@/ui/screen';
 import { showSnackbar } from '@/ui/snackbar';

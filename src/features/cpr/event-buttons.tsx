@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { getAdrenalineStage } from '@/domain/cpr/alerts';
 import type { CodeEventType } from '@/domain/cpr/code-log';
 import { describeNextDose, type Treatment } from '@/domain/cpr/doses';
-import { STRINGS } from '@/domain/cpr/strings';
+import { CPR_STRINGS } from '@/domain/cpr/strings';
 import { Icon } from '@/ui/icon';
 import { ScalePressable } from '@/ui/scale-pressable';
 import { Text } from '@/ui/text';
@@ -76,7 +76,7 @@ function TreatmentButton({ type, icon }: { type: Treatment; icon: LucideIcon }):
     <EventButton
       type={type}
       icon={icon}
-      title={STRINGS.treatments[type]}
+      title={CPR_STRINGS.treatments[type]}
       caption={describeNextDose(type, givenCount, patient)}
       isHighlighted={isDue}
     />

@@ -5,16 +5,16 @@ import { View } from 'react-native';
 import { listDoseRows } from '@/domain/cpr/doses';
 import { readWeight, WEIGHT_RANGE_TEXT } from '@/domain/cpr/weight';
 import { formatTrimmed } from '@/domain/numbers/format-number';
-import { FieldMessage } from '@/features/tool/fields/field-message';
 import { Banner } from '@/ui/banner';
 import { Card } from '@/ui/card';
 import { DetailCard } from '@/ui/detail-card';
+import { FieldMessage } from '@/ui/keypad/field-message';
 import { type KeypadInputHandle, KeypadTextInput } from '@/ui/keypad/keypad-text-input';
 import { NumericKeypad } from '@/ui/keypad/numeric-keypad';
+import { UnitLabel } from '@/ui/keypad/unit-label';
 import { RowLabel } from '@/ui/row-label';
 import { Screen, ScreenScrollView } from '@/ui/screen';
 import { goBack, ScreenHeader } from '@/ui/screen-header';
-import { Text } from '@/ui/text';
 import { useAnnouncement } from '@/ui/use-announcement';
 
 import { DilutionBanner, GroupControl } from './patient-controls';
@@ -92,9 +92,7 @@ function PatientForm(): ReactNode {
                   onFocus={() => setIsEditing(true)}
                   onSubmit={submitWeight}
                 >
-                  <Text size="caption" color="muted" className="pl-1.5 pr-3">
-                    kg
-                  </Text>
+                  <UnitLabel>kg</UnitLabel>
                 </KeypadTextInput>
               </View>
             </View>

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { getAdrenalineStage, isRhythmCheckDue } from '@/domain/cpr/alerts';
-import { STRINGS } from '@/domain/cpr/strings';
+import { CPR_STRINGS } from '@/domain/cpr/strings';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 
@@ -21,7 +21,7 @@ export function RunningBar(): ReactNode {
   const stage = useCodeStatus(getAdrenalineStage);
   const isCheckDue = useCodeStatus(isRhythmCheckDue);
   const adrenalineAlert =
-    (stage === 'due' || stage === 'overdue') && STRINGS.adrenalineStages[stage];
+    (stage === 'due' || stage === 'overdue') && CPR_STRINGS.adrenalineStages[stage];
   const alertText = isCheckDue ? t('cycle.checkRhythm') : adrenalineAlert;
   return (
     <Pressable

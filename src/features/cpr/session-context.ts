@@ -1,22 +1,21 @@
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Patient } from '@/domain/cpr/code-log';
 import { type CodeStatus, INITIAL_STATUS } from '@/domain/cpr/status';
+import { useRequiredContext } from '@/services/use-required-context';
 
-import type { CodeSession, SessionState } from './code-session';
+import type { CodeSession, CodeSessionState } from './code-session';
 
 export const CodeSessionContext = createContext<CodeSession | null>(null);
 
 export function useCodeSession(): CodeSession {
-  const session = use(CodeSessionContext);
-  if (!session) throw new Error('useCodeSession requires a CodeSessionContext provider');
-  return session;
+  return useRequiredContext(CodeSessionContext, 'CodeSessionContext');
 }
 
 /** Re-renders only when the selection, compared shallowly, changes. */
-export function useCodeState<Selection>(select: (state: SessionState) => Selection): Selection {
+export function useCodeState<Selection>(select: (state: CodeSessionState) => Selection): Selection {
   return useStore(useCodeSession().store, useShallow(select));
 }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { cprSummary } from '@/domain/cpr/tool-summary';
+import { cprSummary } from '@/domain/cpr/summary';
 import { FavouriteButton } from '@/features/catalogue/favourite-button';
 import { Icon } from '@/ui/icon';
 import { ScalePressable } from '@/ui/scale-pressable';

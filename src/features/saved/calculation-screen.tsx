@@ -9,7 +9,8 @@ import { isReopenable } from '@/domain/saved/reopen-calculation';
 import { formatReport, replaceSpecialSigns } from '@/domain/tool/report';
 import { formatResultLine, type StoredCalculation } from '@/domain/tool/saved-calculation';
 import { findEntry } from '@/features/catalogue/catalogue';
-import type { ToolEntry } from '@/features/catalogue/catalogue-entry';
+import { isToolEntry, type ToolEntry } from '@/features/catalogue/catalogue-entry';
+import { NoteCard } from '@/features/note/note-card';
 import { useAppStorage } from '@/features/shell/app-storage';
 import { useServices } from '@/services/services-context';
 import { deleteCalculation, updateCalculationNote } from '@/storage/saved-calculations';
@@ -24,7 +25,7 @@ import { Text } from '@/ui/text';
 import { CalculationLoader } from './calculation-loader';
 import { InputsCard } from './inputs-card';
 import { getToolTitle } from './list-records';
-import { NoteCard, RecordActionBar } from './record-actions';
+import { RecordActionBar } from './record-action-bar';
 import { describeSavedDate } from './saved-date';
 
 interface CalculationProps {
@@ -33,7 +34,7 @@ interface CalculationProps {
 
 function findTool(toolId: string): ToolEntry | undefined {
   const entry = findEntry(toolId);
-  return entry && 'getDefinition' in entry ? entry : undefined;
+  return entry && isToolEntry(entry) ? entry : undefined;
 }
 
 function formatCalculation(calculation: StoredCalculation, t: TFunction<'saved'>): string {

@@ -1,5 +1,5 @@
-import { type CodeLogSummary, describeCodeLogSummary } from '@/domain/cpr/summary';
-import { cprSummary } from '@/domain/cpr/tool-summary';
+import { type CodeLogSummary, describeCodeLogSummary } from '@/domain/cpr/log-summary';
+import { cprSummary } from '@/domain/cpr/summary';
 import { type SavedRecord, sortNewestFirst } from '@/domain/saved/saved-record';
 import type { CalculationSummary } from '@/domain/tool/saved-calculation';
 import { findEntry } from '@/features/catalogue/catalogue';

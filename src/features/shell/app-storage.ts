@@ -1,8 +1,9 @@
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 import { type StoreApi, useStore } from 'zustand';
 
 import { parseSettings } from '@/domain/settings';
 import type { Services } from '@/services/services';
+import { useRequiredContext } from '@/services/use-required-context';
 import { createDatabase, createUnavailableDatabase, type Database } from '@/storage/database';
 import { listFavouriteIds } from '@/storage/favourites';
 import { migrateDatabase } from '@/storage/migrations';
@@ -49,9 +50,7 @@ export async function openAppStorage({ openSqlite, getNowMs }: Services): Promis
 export const AppStorageContext = createContext<AppStorage | null>(null);
 
 export function useAppStorage(): AppStorage {
-  const storage = use(AppStorageContext);
-  if (!storage) throw new Error('useAppStorage requires an AppStorageContext provider');
-  return storage;
+  return useRequiredContext(AppStorageContext, 'AppStorageContext');
 }
 
 export function usePreferences<Selection>(

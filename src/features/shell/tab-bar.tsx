@@ -77,7 +77,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
         className="grow items-center gap-0.5 pt-2 active:opacity-60"
       >
         <View
-          className={`h-7 w-12 items-center justify-center overflow-hidden rounded-field ${isActive ? 'bg-[#FFFFFF29]' : ''}`}
+          className={`h-7 w-12 items-center justify-center overflow-hidden rounded-field ${isActive ? 'bg-white-overlay' : ''}`}
         >
           <Icon glyph={icon} color={color} />
         </View>

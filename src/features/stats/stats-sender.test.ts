@@ -6,7 +6,7 @@ import { startStatsSender } from './stats-sender';
 
 const SERVER_ERROR = new Error('Request failed with status code 503');
 
-const advanceClock = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
+const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 
 /** Starts a sender over a queue of queuedCount events, whose tool ids are "1", "2" and so on. */
 async function startSender({
@@ -25,7 +25,7 @@ async function startSender({
   services.stats.responses.push(...responses);
   jest.useFakeTimers();
   const sender = startStatsSender(database, services);
-  await advanceClock();
+  await advanceTime();
   return {
     ...services,
     sender,
@@ -60,7 +60,7 @@ test('queues an event without a request while offline', async () => {
   const { sender, stats, listQueuedIds } = await startSender({ isOnline: false });
 
   sender.recordOpen('ldl');
-  await advanceClock();
+  await advanceTime();
 
   expect(await listQueuedIds()).toEqual(['ldl']);
   expect(stats.requestCount).toBe(0);
@@ -70,7 +70,7 @@ test('flushes on reconnection', async () => {
   const { network, listSentIds } = await startSender({ queuedCount: 2, isOnline: false });
 
   network.setOnline(true);
-  await advanceClock();
+  await advanceTime();
 
   expect(listSentIds()).toEqual(['1', '2']);
 });
@@ -80,9 +80,9 @@ test('starts no second flush while one is running', async () => {
   const { network, listSentIds } = await startSender({ queuedCount: 2, responses: [response] });
 
   network.setOnline(true);
-  await advanceClock();
+  await advanceTime();
   acceptRequest();
-  await advanceClock();
+  await advanceTime();
 
   expect(listSentIds()).toEqual(['1', '2']);
 });
@@ -107,7 +107,7 @@ test.each([
   async (elapsedMs, expectedCount) => {
     const { stats } = await startSender({ queuedCount: 1, responses: Array(9).fill(SERVER_ERROR) });
 
-    await advanceClock(elapsedMs);
+    await advanceTime(elapsedMs);
 
     expect(stats.requestCount).toBe(expectedCount);
   },
@@ -117,7 +117,7 @@ test('limits the retry delay to 30 minutes', async () => {
   const { stats } = await startSender({ queuedCount: 1, responses: Array(20).fill(SERVER_ERROR) });
 
   // The first six retries take 31.5 minutes, and four more take two hours.
-  await advanceClock(151.5 * 60_000);
+  await advanceTime(151.5 * 60_000);
 
   expect(stats.requestCount).toBe(11);
 });
@@ -126,7 +126,7 @@ test('a new event does not shorten the retry delay', async () => {
   const { sender, stats } = await startSender({ queuedCount: 1, responses: [SERVER_ERROR] });
 
   sender.recordOpen('ldl');
-  await advanceClock();
+  await advanceTime();
 
   expect(stats.requestCount).toBe(1);
 });
@@ -144,7 +144,7 @@ test('queues nothing without an endpoint', async () => {
   const { sender, listQueuedIds } = await startSender({ getStats: () => null });
 
   sender.recordOpen('ldl');
-  await advanceClock();
+  await advanceTime();
 
   expect(await listQueuedIds()).toEqual([]);
 });
@@ -153,7 +153,7 @@ test('keeps the newest 5,000 events', async () => {
   const { sender, listQueuedIds } = await startSender({ queuedCount: 5000, isOnline: false });
 
   sender.recordOpen('ldl');
-  await advanceClock();
+  await advanceTime();
 
   const queuedIds = await listQueuedIds();
   expect([queuedIds.length, queuedIds[0], queuedIds.at(-1)]).toEqual([5000, '2', 'ldl']);
@@ -165,7 +165,7 @@ test('sends no more of a batch once it is stopped', async () => {
 
   sender.stopSending();
   acceptRequest();
-  await advanceClock();
+  await advanceTime();
 
   expect(listSentIds()).toEqual(['1']);
 });
@@ -174,7 +174,7 @@ test('does not retry once it is stopped', async () => {
   const { sender, stats } = await startSender({ queuedCount: 1, responses: [SERVER_ERROR] });
 
   sender.stopSending();
-  await advanceClock(30_000);
+  await advanceTime(30_000);
 
   expect(stats.requestCount).toBe(1);
 });

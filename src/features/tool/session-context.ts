@@ -5,6 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { ToolDefinition } from '@/domain/tool/definition';
 import type { Evaluation } from '@/domain/tool/evaluate-tool';
 import type { Inputs } from '@/domain/tool/inputs';
+import { useRequiredContext } from '@/services/use-required-context';
 
 import type { SessionState, ToolSession } from './tool-session';
 
@@ -13,9 +14,7 @@ export const ToolSessionContext = createContext<ToolSession | null>(null);
 export const DeferredEvaluationContext = createContext<Evaluation | null>(null);
 
 export function useToolSession(): ToolSession {
-  const session = use(ToolSessionContext);
-  if (!session) throw new Error('useToolSession requires a ToolSessionContext provider');
-  return session;
+  return useRequiredContext(ToolSessionContext, 'ToolSessionContext');
 }
 
 /** Subscribes to part of the session. The component renders when that part changes shallowly. */

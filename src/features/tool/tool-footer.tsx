@@ -1,6 +1,4 @@
-import { useFocusEffect } from 'expo-router';
-import { type ReactNode, useCallback } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import type { ReactNode } from 'react';
 
 import type { Tool } from '@/domain/tool/definition';
 import { findNextKeypadKey } from '@/domain/tool/progress';
@@ -27,17 +25,6 @@ function InputEditor({
   const input = inputs[activeKey];
   const hasNextField = useSessionState(
     ({ evaluation }) => findNextKeypadKey(inputs, evaluation, activeKey) !== undefined,
-  );
-
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        session.deactivateInput();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [session]),
   );
 
   const CustomEditor = editors?.[activeKey];

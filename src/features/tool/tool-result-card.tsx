@@ -1,29 +1,15 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { isKeypadInput } from '@/domain/tool/inputs';
 import { NotApplicableCard, ResultCard } from '@/ui/result-card/result-card';
+import { useAnnouncement } from '@/ui/use-announcement';
 import { useIsShortScreen } from '@/ui/use-is-short-screen';
 
 import { bindAction } from './bind-action';
 import { describeCard } from './describe-card';
 import { WarningsButton } from './notices';
 import { useSessionState, useToolSession } from './session-context';
-
-/** Long enough for a screen reader to finish echoing the key that changed the result. */
-const ANNOUNCEMENT_DELAY_MS = 900;
-
-function useAnnouncement(text: string): void {
-  useEffect(() => {
-    if (text === '') return;
-    const timeoutId = setTimeout(
-      () => AccessibilityInfo.announceForAccessibility(text),
-      ANNOUNCEMENT_DELAY_MS,
-    );
-    return () => clearTimeout(timeoutId);
-  }, [text]);
-}
 
 export function ToolResultCard(): ReactNode {
   const { t } = useTranslation('tool');

@@ -2,6 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { findEntry } from '@/features/catalogue/catalogue';
+import { isToolEntry } from '@/features/catalogue/catalogue-entry';
 import { ReopenedTool } from '@/features/saved/reopened-tool';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
 
@@ -12,7 +13,7 @@ export function ToolRoute(): ReactNode {
   const { id, saved } = useLocalSearchParams<{ id: string; saved?: string }>();
   const entry = findEntry(id);
   if (!entry) return <NotFoundScreen />;
-  if ('href' in entry) return <Redirect href={entry.href} />;
+  if (!isToolEntry(entry)) return <Redirect href={entry.href} />;
   return saved ? (
     <ReopenedTool key={saved} tool={entry} calculationId={saved} />
   ) : (

@@ -5,6 +5,7 @@ import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { replaceSpecialSigns } from '@/domain/tool/report';
 import { useCopyText } from '@/features/shell/use-copy-text';
 import { Button, IconButton } from '@/ui/button';
 import { BottomBar } from '@/ui/screen';
@@ -21,7 +22,7 @@ function CopyButton(): ReactNode {
       icon={Copy}
       label={t('tool:copy')}
       isOutlined
-      onPress={() => copyText(t('report', figures))}
+      onPress={() => copyText(replaceSpecialSigns(t('report', figures)))}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -12,6 +12,7 @@ import {
   startCount,
 } from '@/domain/vitals/beat-count';
 import type { AgeGroup, VitalSign } from '@/domain/vitals/normal-ranges';
+import { useRequiredContext } from '@/services/use-required-context';
 
 interface VitalsState {
   sign: VitalSign;
@@ -34,34 +35,33 @@ interface VitalsState {
 const DEFAULT_WINDOWS_SECONDS = { heart: 15, breathing: 60 };
 
 export function createVitalsStore(getNowMs: () => number): StoreApi<VitalsState> {
-  return createStore<VitalsState>((set, get) => ({
+  return createStore<VitalsState>((setState, getState) => ({
     sign: 'heart',
     count: createIdleCount(DEFAULT_WINDOWS_SECONDS.heart),
     isAsleep: false,
     selectSign(sign) {
-      if (sign !== get().sign) set({ sign, count: createIdleCount(DEFAULT_WINDOWS_SECONDS[sign]) });
+      if (sign !== getState().sign)
+        setState({ sign, count: createIdleCount(DEFAULT_WINDOWS_SECONDS[sign]) });
     },
     selectWindow(windowSeconds) {
-      if (windowSeconds === get().count.windowSeconds) return;
-      set({ count: createIdleCount(windowSeconds) });
+      if (windowSeconds === getState().count.windowSeconds) return;
+      setState({ count: createIdleCount(windowSeconds) });
     },
     toggleAgeGroup: (ageGroup) =>
-      set({ ageGroup: ageGroup === get().ageGroup ? undefined : ageGroup }),
-    setIsAsleep: (isAsleep) => set({ isAsleep }),
-    startCount: () => set({ count: startCount(get().count.windowSeconds, getNowMs()) }),
-    advanceCount: () => set({ count: advanceCount(get().count, getNowMs()) }),
-    addTap: () => set({ count: addTap(get().count, getNowMs()) }),
-    abortCount: (status) => set({ count: abortCount(get().count, status, getNowMs()) }),
-    resetCount: () => set({ count: createIdleCount(get().count.windowSeconds) }),
+      setState({ ageGroup: ageGroup === getState().ageGroup ? undefined : ageGroup }),
+    setIsAsleep: (isAsleep) => setState({ isAsleep }),
+    startCount: () => setState({ count: startCount(getState().count.windowSeconds, getNowMs()) }),
+    advanceCount: () => setState({ count: advanceCount(getState().count, getNowMs()) }),
+    addTap: () => setState({ count: addTap(getState().count, getNowMs()) }),
+    abortCount: (status) => setState({ count: abortCount(getState().count, status, getNowMs()) }),
+    resetCount: () => setState({ count: createIdleCount(getState().count.windowSeconds) }),
   }));
 }
 
 export const VitalsStoreContext = createContext<StoreApi<VitalsState> | null>(null);
 
 export function useVitalsStore(): StoreApi<VitalsState> {
-  const store = use(VitalsStoreContext);
-  if (!store) throw new Error('useVitalsStore requires a VitalsStoreContext provider');
-  return store;
+  return useRequiredContext(VitalsStoreContext, 'VitalsStoreContext');
 }
 
 /** Subscribes to part of the state. The component renders when that part changes shallowly. */

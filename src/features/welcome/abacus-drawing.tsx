@@ -22,7 +22,7 @@ export function AbacusDrawing(): ReactNode {
       <View className="absolute h-full w-full flex-wrap justify-evenly gap-2">
         {LEFT_BEAD_COUNTS.map((leftCount) => (
           <View key={leftCount} className="w-full flex-row items-center justify-between px-5">
-            <View className="absolute left-0 right-0 top-[15px] h-0.5 bg-[#FFFFFF29]" />
+            <View className="absolute left-0 right-0 top-[15px] h-0.5 bg-white-overlay" />
             <Beads count={leftCount} fillClass="bg-result-text" />
             <Beads count={BEADS_PER_ROD - leftCount} fillClass="bg-primary-tint" />
           </View>

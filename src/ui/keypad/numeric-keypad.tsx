@@ -7,6 +7,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/ui/icon';
 import { useBottomPadding } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { useBackPress } from '@/ui/use-back-press';
 import { useIsShortScreen } from '@/ui/use-is-short-screen';
 
 import { BACKSPACE_KEY, COMMA_KEY, MINUS_KEY } from './apply-key';
@@ -36,6 +37,7 @@ export function NumericKeypad({
   onHide,
 }: NumericKeypadProps): ReactNode {
   const { t } = useTranslation();
+  useBackPress(onHide);
   const keyClasses = `${KEY_CLASSES} ${useIsShortScreen() ? 'h-11' : 'h-[50px]'}`;
   const signKeys: Record<string, { label: string; isEnabled: boolean }> = {
     [MINUS_KEY]: { label: t('keypad.minus'), isEnabled: allowsNegative },

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import type { BandScale } from '@/domain/tool/bands';
 import { useColors } from '@/ui/theme';
+import type { Palette } from '@/ui/tokens';
 
 /** Above this many items, progress is one bar instead of one segment for each item. */
 const MAX_PROGRESS_SEGMENTS = 10;
-const UNANSWERED_COLOR = '#FFFFFF38';
 
 export interface Progress {
   answeredCount: number;
@@ -25,16 +25,16 @@ interface SegmentProps {
 
 function listProgressSegments(
   { answeredCount, requiredCount }: Progress,
-  answeredColor: string,
+  colors: Palette,
 ): SegmentProps[] {
   if (requiredCount > MAX_PROGRESS_SEGMENTS) {
     return [
-      { color: answeredColor, weight: answeredCount },
-      { color: UNANSWERED_COLOR, weight: requiredCount - answeredCount },
+      { color: colors.resultText, weight: answeredCount },
+      { color: colors.whiteOverlay, weight: requiredCount - answeredCount },
     ];
   }
   return Array.from({ length: requiredCount }, (_, index) => ({
-    color: index < answeredCount ? answeredColor : UNANSWERED_COLOR,
+    color: index < answeredCount ? colors.resultText : colors.whiteOverlay,
     weight: 1,
   }));
 }
@@ -42,7 +42,7 @@ function listProgressSegments(
 const Track = memo(function Track({ scale, progress }: CardScaleProps) {
   const colors = useColors();
   const segments = progress
-    ? listProgressSegments(progress, colors.resultText)
+    ? listProgressSegments(progress, colors)
     : scale?.segments.map((severity) => ({ color: colors[severity], weight: 1 }));
   if (!segments) return <View className="h-1" />;
   return (

@@ -9,13 +9,13 @@ import type { KeypadInput } from '@/domain/tool/inputs';
 import { describeRange } from '@/domain/tool/read-number';
 import { useServices } from '@/services/services-context';
 import { Button } from '@/ui/button';
+import { FieldMessage } from '@/ui/keypad/field-message';
 import { KeypadTextInput } from '@/ui/keypad/keypad-text-input';
 import { RowLabel } from '@/ui/row-label';
 import { Text } from '@/ui/text';
 
 import { useSessionState, useToolSession } from '../session-context';
 import type { SessionState } from '../tool-session';
-import { FieldMessage } from './field-message';
 import { UnitToggle } from './unit-toggle';
 
 interface KeypadFieldProps {

@@ -6,6 +6,7 @@ import { Pressable } from 'react-native';
 import { getDisplayUnit } from '@/domain/tool/form';
 import type { NumberInput } from '@/domain/tool/inputs';
 import { Icon } from '@/ui/icon';
+import { UnitLabel } from '@/ui/keypad/unit-label';
 import { Text } from '@/ui/text';
 
 import { useSessionState, useToolSession } from '../session-context';
@@ -24,11 +25,7 @@ export const UnitToggle = memo(function UnitToggle({
   const nextUnit = input.units[input.units.indexOf(unit) + 1] ?? input.units[0];
 
   if (nextUnit === unit || input.unitGroup) {
-    return (
-      <Text size="caption" color="muted" className="pl-1.5 pr-3">
-        {unit.label}
-      </Text>
-    );
+    return <UnitLabel>{unit.label}</UnitLabel>;
   }
   return (
     <Pressable

@@ -1,55 +1,16 @@
 import Copy from 'lucide-react-native/icons/copy';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
 
-import { type NoteRequest, openNoteEditor } from '@/features/note/note-request';
 import { useCopyText } from '@/features/shell/use-copy-text';
 import { useServices } from '@/services/services-context';
 import { Button, IconButton } from '@/ui/button';
-import { Card } from '@/ui/card';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
-import { Icon, IconTile } from '@/ui/icon';
 import { BottomBar } from '@/ui/screen';
 import { goBack } from '@/ui/screen-header';
 import { showSnackbar } from '@/ui/snackbar';
-import { Text } from '@/ui/text';
-
-interface NoteCardProps extends Pick<NoteRequest, 'subtitle' | 'saveNote'> {
-  note: string;
-}
-
-/** A saved record's note. Pressing it opens the note editor. */
-export function NoteCard({ note, subtitle, saveNote }: NoteCardProps): ReactNode {
-  const { t } = useTranslation('saved');
-  const title = t(note ? 'record.editNote' : 'record.addNote');
-  return (
-    <Card>
-      <Pressable
-        role="button"
-        aria-label={note ? `${title}: ${note}` : title}
-        onPress={() => openNoteEditor({ title, subtitle, initialNote: note, saveNote })}
-        className="flex-row gap-3 p-3.5 active:bg-primary-soft"
-      >
-        <IconTile glyph={StickyNote} />
-        <Text
-          font={note ? 'regular' : 'strong'}
-          color={note ? 'text' : 'primary'}
-          className="flex-1 self-center"
-        >
-          {note || title}
-        </Text>
-        <View className="pt-2.5">
-          <Icon glyph={Pencil} size={18} color="muted" />
-        </View>
-      </Pressable>
-    </Card>
-  );
-}
 
 interface RecordActionBarProps {
   /** The plain text that is copied and shared. */
