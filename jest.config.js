@@ -45,6 +45,8 @@ function createScreenProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Each screen suite loads the whole app, and a worker does not release that memory.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...sharedConfig,

@@ -14,7 +14,7 @@ export async function openDatabase(connection) {
 }
 
 /** Creates an LDL of 139 mg/dL (220, 45 and 180 mg/dL) with the id `ldl`, saved at TEST_NOW. */
-export function createCalculation(overrides = {}) {
+function createCalculation(overrides = {}) {
   return { ...createSampleCalculation(ldlTool, TEST_NOW.getTime()), ...overrides };
 }
 

@@ -48,7 +48,7 @@ export const DATA_SOURCES: readonly DataSource[] = [
   {
     title: 'Fototerapia',
     edition: '2022',
-    credit: 'Academia Americana de Pediatria. Kemper AR et al. Pediatrics 2022;150(3):e2022058859.',
+    credit: 'Academia Americana de Pediatria. Kemper AR et al. Pediatrics 2022;150:e2022058859.',
     terms: '© AAP, sem licença aberta.',
   },
   {
@@ -77,7 +77,7 @@ export const DATA_SOURCES: readonly DataSource[] = [
     title: 'SNAP-IV',
     edition: '2006',
     credit:
-      'Instrumento de James M. Swanson, Edith Nolan e William Pelham. Redação adaptada da versão brasileira: Mattos P, Serra-Pinheiro MA, Rohde LA, Pinto D. Rev Psiquiatr Rio Gd Sul 2006;28(3):290-7.',
+      'Instrumento de James M. Swanson, Edith Nolan e William Pelham. Redação adaptada da versão brasileira: Mattos P et al. Rev Psiquiatr Rio Gd Sul 2006;28:290-7.',
     terms: 'Descrito como de domínio público; sem licença declarada pelos autores.',
   },
 ];

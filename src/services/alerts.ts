@@ -6,7 +6,7 @@ export type Tone = AlertKind | 'start';
 /** `askable`: not granted, but the system will still show its prompt. */
 export type NotificationPermission = 'granted' | 'askable' | 'refused';
 
-export interface Sounds {
+interface Sounds {
   /** Vibrates and plays tone, also in silent mode. */
   playTone(tone: Tone): Promise<void>;
   /** Resolves to the function that stops the metronome. */

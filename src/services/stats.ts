@@ -1,5 +1,5 @@
 /** Everything that statistics send. */
-export interface StatsEvent {
+interface StatsEvent {
   toolId: string;
   event: 'open';
   /** ISO 8601, in UTC. */

@@ -12,7 +12,7 @@ export type CodeAlert =
   | { kind: 'adrenaline'; elapsedMs: number };
 
 export type AlertKind = CodeAlert['kind'];
-export type AdrenalineStage = 'waiting' | 'due' | 'overdue' | 'paused';
+type AdrenalineStage = 'waiting' | 'due' | 'overdue' | 'paused';
 
 /** The time since the last dose or, before the first, since the current arrest began. */
 export function getAdrenalineWaitMs(status: CodeStatus, elapsedMs: number): number {

@@ -10,7 +10,7 @@ export interface CodeLogSummary extends Pick<
   hasRosc: boolean;
 }
 
-export interface SummaryDescription {
+interface SummaryDescription {
   title: string;
   /** For example "14:20". */
   duration: string;

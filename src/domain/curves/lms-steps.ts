@@ -4,7 +4,7 @@ import type { FormulaStep, FormulaTerm, Step, TableStep } from '@/domain/tool/st
 import { getRow, getRowIndex, type LmsLookup, type LmsScore, type Tail } from './lms';
 import { LMS_STRINGS, PERCENTILE_DECIMALS, Z_SCORE_DECIMALS } from './strings';
 
-export interface LmsNotation {
+interface LmsNotation {
   /** Names the measurement in the symbolic formula. */
   symbol: string;
   unitLabel: string;

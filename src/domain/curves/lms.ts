@@ -11,7 +11,7 @@ export interface Lms {
   s: number;
 }
 
-export interface LmsRow extends Lms {
+interface LmsRow extends Lms {
   /** The age or length, in the unit of the table. */
   position: number;
 }

@@ -9,7 +9,7 @@ const MIN_YEAR = 1900;
 export const MINUTES_PER_HOUR = 60;
 
 /** `unfinished` text can still become valid; `nonexistent` is well formed, like 31/02/2025. */
-export type DateTextError = 'unfinished' | 'malformed' | 'nonexistent';
+type DateTextError = 'unfinished' | 'malformed' | 'nonexistent';
 
 export function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');

@@ -4,7 +4,7 @@ const UNFINISHED_GROUP = /^[1-9]\d{0,2}(\.\d{3})*\.\d{0,2}$/;
 const SIGN_OR_SEPARATOR = /^[+-]?[.,]?$/;
 const MAX_NUMBER_LENGTH = 15;
 
-export interface NumberFormat {
+interface NumberFormat {
   /** Whether "1.500" is one thousand five hundred rather than one and a half. */
   hasThousands: boolean;
 }

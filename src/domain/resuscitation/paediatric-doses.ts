@@ -14,7 +14,7 @@ interface Dose {
 }
 
 /** The figures of a dose that hold for any weight. */
-export interface DoseRuleDescription {
+interface DoseRuleDescription {
   /** "0,01 mg/kg" or "4–10 J/kg". */
   perKgText: string;
   /** "0,1 mg/mL". Null for a fluid or a shock. */
@@ -23,7 +23,7 @@ export interface DoseRuleDescription {
   maxDoseText: string | null;
 }
 
-export interface DoseDescription extends DoseRuleDescription {
+interface DoseDescription extends DoseRuleDescription {
   /** "0,105 mg" or "42–105 J", within the limits. */
   doseText: string;
   /** "1,05 mL". Show it only together with concentrationText. Null for a fluid or a shock. */

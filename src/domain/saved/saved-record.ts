@@ -15,7 +15,7 @@ export interface SavedRecord {
   createdAtMs: number | null;
 }
 
-export interface DayHeading {
+interface DayHeading {
   /** The start of the day in the local time zone, or null above the records without a date. */
   dayStartMs: number | null;
 }

@@ -17,7 +17,7 @@ import { TOOL_STRINGS } from './strings';
 type SharedKeys =
   'formulaVersion' | 'inputs' | 'guide' | 'exampleInputs' | 'checkValues' | 'buildPreview';
 
-export interface ScoreSpecification<Definitions extends Inputs> extends Pick<
+interface ScoreSpecification<Definitions extends Inputs> extends Pick<
   ToolDefinition<Definitions>,
   SharedKeys
 > {

@@ -18,7 +18,7 @@ interface BaseInput {
 }
 
 /** Marks a value under `below` or over `above`, in the canonical unit, as borderline. */
-export interface Caution {
+interface Caution {
   below?: number;
   above?: number;
   message: string;
@@ -62,7 +62,7 @@ export interface Option {
  * - `rows`: one radio row for each option.
  * - `collapsible`: radio rows that collapse to the answer, for score items.
  */
-export type ChoiceLayout = 'switch' | 'heading' | 'inline' | 'stacked' | 'rows' | 'collapsible';
+type ChoiceLayout = 'switch' | 'heading' | 'inline' | 'stacked' | 'rows' | 'collapsible';
 
 export interface ChoiceInput extends BaseInput {
   kind: 'choice';
@@ -90,7 +90,7 @@ export interface DateInput extends BaseInput {
   hidesShortcut?: boolean;
 }
 
-export interface TimeInput extends BaseInput {
+interface TimeInput extends BaseInput {
   kind: 'time';
 }
 

@@ -58,7 +58,7 @@ export interface ToolResult<Output = unknown> {
   output?: Output;
 }
 
-export interface CompleteOutcome<Output = unknown> {
+interface CompleteOutcome<Output = unknown> {
   status: 'complete';
   result: ToolResult<Output>;
 }
@@ -78,7 +78,7 @@ export interface InvalidOutcome {
   errors: Readonly<Record<string, string>>;
 }
 
-export interface IncompleteOutcome {
+interface IncompleteOutcome {
   status: 'incomplete';
   missingKeys: readonly string[];
 }

@@ -3,7 +3,7 @@ import type { ToolResult } from './result';
 import type { ScoreTally } from './score';
 import type { TableStep } from './steps';
 
-export interface RiskRow extends Pick<RangeBand, 'min' | 'excludesMin' | 'rangeText'> {
+interface RiskRow extends Pick<RangeBand, 'min' | 'excludesMin' | 'rangeText'> {
   /** The published rate as users read it, such as "4,8%". */
   rateText: string;
 }

@@ -8,7 +8,7 @@ import { TOOL_STRINGS } from './strings';
 
 type ScoreItem = ChoiceInput | ChecklistInput;
 
-export interface PointRange {
+interface PointRange {
   minPoints: number;
   maxPoints: number;
 }

@@ -25,7 +25,7 @@ export type FormulaBox =
   | { type: 'exponent'; content: FormulaBox[] }
   | { type: 'radical'; index?: string; content: FormulaBox[] };
 
-export type FormulaMode = 'symbols' | 'values';
+type FormulaMode = 'symbols' | 'values';
 
 interface Scope {
   terms: FormulaStep['terms'];

@@ -5,7 +5,7 @@ import { clampValue } from '@/domain/numbers/arithmetic';
 import { formatTrimmed } from '@/domain/numbers/format-number';
 import { removeFloatError } from '@/domain/numbers/rounding';
 
-export type Extent = readonly [min: number, max: number];
+type Extent = readonly [min: number, max: number];
 
 /** The plot area and its scales, in points. */
 export interface ChartLayout {

@@ -9,7 +9,7 @@ import { insertRecent, MAX_RECENT_COUNT } from '@/storage/recents';
 import { writeSetting } from '@/storage/settings';
 import { showSnackbar } from '@/ui/snackbar';
 
-export interface StoredPreferences {
+interface StoredPreferences {
   settings: Settings;
   favouriteIds: readonly string[];
   recentIds: readonly string[];

@@ -4,7 +4,7 @@ import { useCallback, useState } from 'react';
 import { useAppStorage } from '@/features/shell/app-storage';
 import type { Database } from '@/storage/database';
 
-export type QueryState<Data> =
+type QueryState<Data> =
   { status: 'pending' } | { status: 'failed' } | { status: 'loaded'; data: Data };
 
 /**

@@ -6,7 +6,7 @@ export interface KeyedInput {
 }
 
 /** Consecutive inputs that are drawn together: rows of one card, or one input on its own. */
-export interface FormBlock {
+interface FormBlock {
   isCard: boolean;
   items: [KeyedInput, ...KeyedInput[]];
 }

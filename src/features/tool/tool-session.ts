@@ -7,7 +7,7 @@ import { findNextKeypadKey, findNextUnansweredKey } from '@/domain/tool/progress
 import type { KeypadInputHandle } from '@/ui/keypad/keypad-text-input';
 
 /** Where the values came from. An example stays an example, however edited, until it is cleared. */
-export type FormOrigin = 'user' | 'example' | 'saved';
+type FormOrigin = 'user' | 'example' | 'saved';
 
 export interface SessionState {
   form: ToolForm;

@@ -7,7 +7,7 @@ export interface TextSelection {
   end: number;
 }
 
-export interface TextEdit {
+interface TextEdit {
   text: string;
   caretIndex: number;
 }

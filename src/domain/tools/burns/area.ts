@@ -13,7 +13,7 @@ export const FIGURE_BY_AGE: Record<AgeColumn, BodyFigure> = {
   adult: 'adult',
 };
 
-export interface BurnedPart {
+interface BurnedPart {
   region: BodyRegion;
   depth: BurnDepth;
   fraction: number;

@@ -6,16 +6,16 @@ import { isChildColumn } from './area';
 import type { Mechanism } from './severity';
 
 export const FIRST_PHASE_HOURS = 8;
-export const SECOND_PHASE_HOURS = 16;
+const SECOND_PHASE_HOURS = 16;
 export const RESUSCITATION_HOURS = FIRST_PHASE_HOURS + SECOND_PHASE_HOURS;
 
 const SMALL_CHILD_MAX_WEIGHT_KG = 30;
 const MAX_CATCH_UP_MULTIPLE = 2;
 const MIN_CATCH_UP_HOURS = 1;
 
-export type FluidProtocol = 'parkland' | 'atls';
+type FluidProtocol = 'parkland' | 'atls';
 
-export interface CoefficientParameters {
+interface CoefficientParameters {
   protocol: FluidProtocol;
   ageColumn: AgeColumn;
   mechanism: Mechanism | undefined;
@@ -23,7 +23,7 @@ export interface CoefficientParameters {
   atlsAgeGroup: 'child' | 'adult' | undefined;
 }
 
-export interface FluidParameters {
+interface FluidParameters {
   coefficientMlPerKgPerPercent: number;
   weightKg: number;
   tbsaPercent: number;
@@ -54,7 +54,7 @@ export interface FluidPlan extends Required<FluidParameters> {
   totalRemainingMl: number;
 }
 
-export interface UrineTarget {
+interface UrineTarget {
   group: 'adult' | 'child' | 'electrical';
   minMlPerKgPerHour: number;
   maxMlPerKgPerHour: number;

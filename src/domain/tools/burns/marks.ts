@@ -17,7 +17,7 @@ export function getRegionMark(marks: BurnMarks, regionId: string): RegionMark {
   return marks[regionId] ?? EMPTY_MARK;
 }
 
-export function getOtherDepth(depth: BurnDepth): BurnDepth {
+function getOtherDepth(depth: BurnDepth): BurnDepth {
   return depth === 'partialThickness' ? 'fullThickness' : 'partialThickness';
 }
 

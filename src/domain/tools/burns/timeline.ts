@@ -1,6 +1,6 @@
 import { FIRST_PHASE_HOURS, type FluidPlan, RESUSCITATION_HOURS } from './fluids';
 
-export interface InfusionPeriod {
+interface InfusionPeriod {
   kind: 'elapsed' | 'firstPhase' | 'secondPhase';
   durationHours: number;
   mlPerHour: number;

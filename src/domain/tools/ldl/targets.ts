@@ -21,7 +21,7 @@ export function meetsTarget(displayedValue: number, targetMgDl: number, unit: Un
 }
 
 /** Returns the smallest whole percentage that takes value strictly below target. */
-export function calculateReductionPercent(value: number, target: number): number {
+function calculateReductionPercent(value: number, target: number): number {
   return Math.floor(removeFloatError(((value - target) / value) * 100)) + 1;
 }
 

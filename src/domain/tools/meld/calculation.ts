@@ -21,7 +21,7 @@ export interface MeldPatient {
 }
 
 /** The values that enter the equations, after each limit. */
-export interface MeldTerms {
+interface MeldTerms {
   bilirubinMgDl: number;
   inr: number;
   creatinineMgDl: number;

@@ -17,7 +17,7 @@ export interface RodwellSample {
   hasDegenerativeChanges: boolean;
 }
 
-export interface NeutrophilIndices {
+interface NeutrophilIndices {
   neutrophilsPerMm3: number;
   immaturePerMm3: number;
   /** Null when there are no neutrophils. */

@@ -31,7 +31,7 @@ const LIMIT_SUM_POINTS = {
   teacher: { inattention: 23, hyperactivity: 16, combined: 36, opposition: 11 },
 };
 
-export interface ScaleScore {
+interface ScaleScore {
   /** The numbers of the items rated 2 or 3. */
   symptomNumbers: number[];
   meetsCountRule: boolean;
@@ -43,7 +43,7 @@ export interface ScaleScore {
 
 export type SnapScore = Record<Scale, ScaleScore>;
 
-export interface ItemRating {
+interface ItemRating {
   itemNumber: number;
   points: number;
 }
