@@ -7,7 +7,12 @@ import { captureScreen } from './capture';
 test('home', async ({ page }) => {
   await openApp(page);
   await captureScreen(page, 'home-1-empty');
-  for (const name of [/^Colesterol LDL/, /^Queimaduras Lund-Browder e/]) {
+  for (const name of [
+    /^CKD-EPI 2021/,
+    /^Escala de Coma/,
+    /^Colesterol LDL/,
+    /^Queimaduras Lund-Browder e/,
+  ]) {
     await getButton(page, name).click();
     await getButton(page, 'Adicionar aos favoritos').click();
     await getButton(page, 'Voltar').click();

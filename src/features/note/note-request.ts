@@ -16,3 +16,8 @@ export function openNoteEditor(request: NoteRequest): void {
   useNoteRequest.setState({ request });
   router.navigate('/note');
 }
+
+/** Forgets request, so that a link to /note cannot store an earlier patient's record again. */
+export function releaseNoteRequest(request: NoteRequest | null): void {
+  if (useNoteRequest.getState().request === request) useNoteRequest.setState({ request: null });
+}

@@ -15,7 +15,7 @@ import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { useAnnouncement } from '@/ui/use-announcement';
 
-import { type NoteRequest, useNoteRequest } from './note-request';
+import { type NoteRequest, releaseNoteRequest, useNoteRequest } from './note-request';
 
 function Sheet({ children }: { children: ReactNode }): ReactNode {
   return (
@@ -129,6 +129,7 @@ export function NoteScreen(): ReactNode {
   const { t } = useTranslation();
   const request = useNoteRequest((state) => state.request);
   const insets = useSafeAreaInsets();
+  useEffect(() => () => releaseNoteRequest(request), [request]);
   if (!request) return <Redirect href="/" />;
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim">

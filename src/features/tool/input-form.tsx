@@ -13,7 +13,7 @@ import { ScrollTarget } from './scroll-target';
 import { useSessionState, useToolSession } from './session-context';
 import type { ToolViews } from './tool-views';
 
-const FIRST_FRAME_INPUT_COUNT = 6;
+const FIRST_FRAME_INPUT_COUNT = 4;
 
 function StandardField({ inputKey, input }: KeyedInput): ReactNode {
   switch (input.kind) {

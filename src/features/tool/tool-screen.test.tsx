@@ -11,7 +11,7 @@ import {
   selectOption,
   typeOnKeypad,
 } from '@test/actions';
-import { renderApp } from '@test/render-app';
+import { renderApp, restartApp } from '@test/render-app';
 
 async function renderFilledTool() {
   const services = await renderApp('/tool/ldl');
@@ -171,6 +171,15 @@ describe('saving', () => {
     expect(
       await connection.getAllAsync('SELECT tool_id, result, band, note FROM saved_calculations'),
     ).toEqual([{ tool_id: 'ldl', result: 139, band: 'Limítrofe', note: 'Repetir em 3 meses' }]);
+  });
+
+  test('a link to the note editor does not bring back the last calculation', async () => {
+    const services = await renderFilledTool();
+    await saveCalculation('Leito 4');
+
+    await restartApp(services, '/note');
+
+    expect(screen.queryByLabelText('Nota')).toBeNull();
   });
 
   test('keeps the note when the write fails', async () => {
