@@ -25,6 +25,21 @@ export default {
   content: { relative: true, files: ['./src/**/*.{ts,tsx}', './dev/*.tsx'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // A phone has no CSS reset. The other plugins are unused, and each adds variables to every element.
+  corePlugins: {
+    preflight: false,
+    backdropFilter: false,
+    borderSpacing: false,
+    boxShadow: false,
+    contain: false,
+    filter: false,
+    fontVariantNumeric: false,
+    gradientColorStops: false,
+    ringWidth: false,
+    scrollSnapType: false,
+    touchAction: false,
+    transform: false,
+  },
   theme: {
     colors: {
       transparent: 'transparent',
