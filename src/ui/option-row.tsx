@@ -41,7 +41,7 @@ export const OptionRow = memo(function OptionRow({
       aria-label={label}
       accessibilityHint={[badge, hint].filter(Boolean).join('. ')}
       onPress={() => onSelect(value)}
-      className={`flex-row items-center gap-3 px-3.5 active:opacity-70 ${heightClasses} ${borderClasses} ${isSelected ? 'bg-primary-soft' : 'bg-surface'}`}
+      className={`flex-row items-center gap-3 px-3.5 active:bg-control ${heightClasses} ${borderClasses} ${isSelected ? 'bg-primary-soft' : 'bg-surface'}`}
     >
       <View className={`h-6 w-6 items-center justify-center border-2 ${shapeClass} ${markClasses}`}>
         {isSelected && <Icon glyph={Check} size={15} color="onPrimary" strokeWidth={3} />}

@@ -1,12 +1,12 @@
 import Info from 'lucide-react-native/icons/info';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { listItemNumbers, SUBSCALES } from '@/domain/tools/snap-iv/calculation';
 import { getItemKey, SNAP_ITEMS } from '@/domain/tools/snap-iv/items';
 import { SNAP_STRINGS } from '@/domain/tools/snap-iv/strings';
-import { useEvaluation, useSessionState, useToolSession } from '@/features/tool/session-context';
+import { useEvaluation, useToolSession } from '@/features/tool/session-context';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
@@ -18,21 +18,21 @@ const ANSWERED_MARK_CLASSES: Record<string, string> = {
   3: 'h-6 bg-primary',
 };
 
-function ItemMark({ inputKey }: { inputKey: string }): ReactNode {
-  const entry = useSessionState(({ form }) => form.entries[inputKey] ?? '');
+const ItemMark = memo(function ItemMark({ rating }: { rating: string }) {
   return (
-    <View className={`flex-1 rounded-full ${ANSWERED_MARK_CLASSES[entry] ?? 'h-6 bg-border'}`} />
+    <View className={`flex-1 rounded-full ${ANSWERED_MARK_CLASSES[rating] ?? 'h-6 bg-border'}`} />
   );
-}
+});
 
 /** One mark for each item, grouped by subscale: grey until answered, then as tall as its rating. */
 function AnswerProfile(): ReactNode {
+  const { values } = useEvaluation(useToolSession().definition);
   return (
     <View aria-hidden className="flex-1 flex-row gap-2 pl-1">
       {SUBSCALES.map((subscale) => (
         <View key={subscale} className="h-6 flex-1 flex-row items-end gap-0.5">
           {listItemNumbers(subscale).map((itemNumber) => (
-            <ItemMark key={itemNumber} inputKey={getItemKey(itemNumber)} />
+            <ItemMark key={itemNumber} rating={String(values[getItemKey(itemNumber)])} />
           ))}
         </View>
       ))}

@@ -28,7 +28,7 @@ const RatingButton = memo(function RatingButton({
       aria-checked={isSelected}
       aria-label={label}
       onPress={() => onSelect(value)}
-      className={`min-h-11 min-w-11 grow items-center justify-center rounded-tile px-0.5 py-1 active:opacity-60 ${shrinkClass} ${isSelected ? 'bg-primary' : 'bg-control'}`}
+      className={`min-h-11 min-w-11 grow items-center justify-center rounded-tile px-0.5 py-1 active:bg-primary-tint ${shrinkClass} ${isSelected ? 'bg-primary' : 'bg-control'}`}
     >
       <Text size="caption" font="monoStrong" color={isSelected ? 'onPrimary' : 'text'}>
         {value}

@@ -17,7 +17,7 @@ const KEY_COLUMNS = [
   ['2', '5', '8', '0'],
   ['3', '6', '9', COMMA_KEY],
 ];
-const KEY_CLASSES = 'items-center justify-center rounded-tile active:opacity-50';
+const KEY_CLASSES = 'items-center justify-center rounded-tile active:bg-primary-tint';
 
 interface NumericKeypadProps {
   allowsDecimals: boolean;

@@ -58,13 +58,13 @@ export function CardFrame({ colors, isCompact, children }: CardFrameProps): Reac
   const extraLineHeight = useExtraLineCount(isCompact) * TYPE_SCALE.caption.lineHeight;
   const [startColor, endColor] = colors.gradient;
   const layoutClasses = isCompact
-    ? 'flex-row items-center gap-2 rounded-field px-3.5'
-    : 'justify-between rounded-result px-[17px] pb-2.5 pt-3';
+    ? 'flex-row items-center gap-2 px-3.5'
+    : 'justify-between px-[17px] pb-2.5 pt-3';
   return (
     <View
       role="summary"
       aria-label={t('card.label')}
-      className={`overflow-hidden border border-result-border ${layoutClasses}`}
+      className={`overflow-hidden border border-result-border ${isCompact ? 'rounded-field' : 'rounded-result'}`}
       style={{
         height: (text + extraLineHeight) * fontScale + fixed,
         backgroundColor: endColor,
@@ -72,7 +72,8 @@ export function CardFrame({ colors, isCompact, children }: CardFrameProps): Reac
       }}
     >
       <Gradient startColor={startColor} endColor={endColor} />
-      {children}
+      {/* Out of the flow, so that a new result lays out only the card. */}
+      <View className={`absolute inset-0 ${layoutClasses}`}>{children}</View>
     </View>
   );
 }

@@ -14,7 +14,7 @@ import { KeypadTextInput } from '@/ui/keypad/keypad-text-input';
 import { RowLabel } from '@/ui/row-label';
 import { Text } from '@/ui/text';
 
-import { useSessionState, useToolSession } from '../session-context';
+import { useEvaluation, useSessionState, useToolSession } from '../session-context';
 import type { SessionState } from '../tool-session';
 import { UnitToggle } from './unit-toggle';
 
@@ -42,9 +42,7 @@ const FieldLabel = memo(function FieldLabel({ inputKey, input }: KeypadFieldProp
   const { t } = useTranslation('tool');
   const session = useToolSession();
   const { getNowMs } = useServices();
-  const previewCaption = useSessionState(
-    ({ evaluation }) => evaluation.preview.captions?.[inputKey],
-  );
+  const previewCaption = useEvaluation(session.definition).preview.captions?.[inputKey];
   const unit = useSessionState(
     ({ form }) => input.kind === 'number' && getDisplayUnit(input, form, inputKey),
   );
