@@ -1,6 +1,6 @@
-import { replaceSpecialSigns } from '@/domain/tool/report';
 import { formatDate, formatTime, padTwoDigits } from '@/domain/dates/date-text';
 import { formatQuantity } from '@/domain/numbers/format-number';
+import { replaceSpecialSigns } from '@/domain/tool/report';
 import type { DetailRow } from '@/domain/tool/result';
 
 import {

@@ -1,5 +1,5 @@
-import { roundTo } from '@/domain/numbers/rounding';
 import { formatNumber, formatQuantity, formatWithSign } from '@/domain/numbers/format-number';
+import { roundTo } from '@/domain/numbers/rounding';
 import { convertFromCanonical, type Unit } from '@/domain/numbers/units';
 
 export const Z_SCORE_DECIMALS = 2;

@@ -73,7 +73,7 @@ export function CardFrame({ colors, isCompact, children }: CardFrameProps): Reac
     >
       <Gradient startColor={startColor} endColor={endColor} />
       {/* Out of the flow, so that a new result lays out only the card. */}
-      <View className={`absolute inset-0 ${layoutClasses}`}>{children}</View>
+      <View className={`absolute bottom-0 left-0 right-0 top-0 ${layoutClasses}`}>{children}</View>
     </View>
   );
 }
