@@ -7,6 +7,7 @@ import type { Tool } from './definition';
 import type { Evaluation } from './evaluate-tool';
 import { getEntryUnit, type ToolForm } from './form';
 import type { Input } from './inputs';
+import { listWarnings } from './notices';
 import type { DetailGroup, DetailRow, Notice, ToolResult } from './result';
 import { TOOL_STRINGS } from './strings';
 
@@ -76,7 +77,6 @@ export function buildReport(
   result: ToolResult,
 ): ToolReport {
   const band = result.classification?.band;
-  const notices = [...(evaluation.preview.notices ?? []), ...(result.notices ?? [])];
   return {
     toolTitle: tool.title,
     resultTitle: result.title,
@@ -94,9 +94,7 @@ export function buildReport(
         text: describeInputValue(input, form, key, evaluation.values[key]),
       })),
     details: result.details ?? [],
-    warnings: notices
-      .filter(({ severity }) => severity === 'warning' || severity === 'critical')
-      .map(({ severity, text }) => ({ severity, text })),
+    warnings: listWarnings(evaluation).map(({ severity, text }) => ({ severity, text })),
   };
 }
 
