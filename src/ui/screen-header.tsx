@@ -1,17 +1,11 @@
-import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from './button';
+import { goBack } from './go-back';
 import { Text } from './text';
-
-/** Goes back, or to the home screen when a link opened the app on this screen. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 /** The header of a stack screen. children are its actions. */
 export function ScreenHeader({

@@ -1,4 +1,4 @@
-import { formatNumber, formatSigned, formatTrimmed } from '@/domain/numbers/format-number';
+import { formatNumber, formatSignedTrimmed, formatTrimmed } from '@/domain/numbers/format-number';
 import type { FormulaStep, FormulaTerm, Step, TableStep } from '@/domain/tool/steps';
 
 import { getRow, getRowIndex, type LmsLookup, type LmsScore, type Tail } from './lms';
@@ -58,13 +58,13 @@ function buildTailSteps(
   const isUpper = tail.sign > 0;
   const buildCurveStep = (magnitude: number, value: number): FormulaStep => ({
     kind: 'formula',
-    title: LMS_STRINGS.describeCurveValue(formatSigned(magnitude * tail.sign)),
+    title: LMS_STRINGS.describeCurveValue(formatSignedTrimmed(magnitude * tail.sign)),
     formula: `m * (1 ${isUpper ? '+' : '-'} ${magnitude} * l * s) ** (1 / l)`,
     terms,
     result: { value, decimals, unit: unitLabel },
   });
   const buildCurveTerm = (magnitude: number, value: number): FormulaTerm => ({
-    symbol: LMS_STRINGS.describeCurveSymbol(formatSigned(magnitude * tail.sign)),
+    symbol: LMS_STRINGS.describeCurveSymbol(formatSignedTrimmed(magnitude * tail.sign)),
     value,
     decimals,
   });

@@ -1,4 +1,4 @@
-import { formatNumber, formatQuantity, formatWithSign } from '@/domain/numbers/format-number';
+import { formatNumber, formatQuantity, formatSignedNumber } from '@/domain/numbers/format-number';
 import { roundTo } from '@/domain/numbers/rounding';
 import { convertFromCanonical, type Unit } from '@/domain/numbers/units';
 
@@ -8,7 +8,7 @@ export const PERCENTILE_DECIMALS = 1;
 export const SEX_LABELS = { male: 'Menino', female: 'Menina' };
 
 export function formatZScore(zScore: number): string {
-  return formatWithSign(zScore, Z_SCORE_DECIMALS);
+  return formatSignedNumber(zScore, Z_SCORE_DECIMALS);
 }
 
 export function formatPercentile(percentile: number): string {

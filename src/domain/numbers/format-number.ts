@@ -14,7 +14,7 @@ export function formatNumber(value: number, decimals = 0): string {
 }
 
 /** Formats value like formatNumber, with a plus sign when it is positive. */
-export function formatWithSign(value: number, decimals: number): string {
+export function formatSignedNumber(value: number, decimals: number): string {
   return `${roundTo(value, decimals) > 0 ? '+' : ''}${formatNumber(value, decimals)}`;
 }
 
@@ -28,8 +28,8 @@ export function formatTrimmed(value: number, maxDecimals = 3): string {
 }
 
 /** Formats value like formatTrimmed, with a plus sign when it is positive. */
-export function formatSigned(value: number, maxDecimals = 3): string {
-  return trimZeros(formatWithSign(value, maxDecimals));
+export function formatSignedTrimmed(value: number, maxDecimals = 3): string {
+  return trimZeros(formatSignedNumber(value, maxDecimals));
 }
 
 /** Joins a formatted number to its unit so that no line break separates them. */

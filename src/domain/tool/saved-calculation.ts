@@ -8,8 +8,6 @@ import { createEmptyForm, type ToolForm } from './form';
 import type { Inputs } from './inputs';
 import { buildReport, type ToolReport } from './report';
 
-export const MAX_NOTE_LENGTH = 500;
-
 /** The key of `inputs` that holds the form's reference time, in ISO 8601. */
 const REFERENCE_TIME_KEY = '$referenceTime';
 /** Follows an input key in `units` to name the unit that the entry was typed in. */
@@ -58,11 +56,6 @@ export function formatResultLine({
   band,
 }: Pick<SavedCalculation, 'resultLabel' | 'band'>): string {
   return band ? `${resultLabel} · ${band}` : resultLabel;
-}
-
-/** Counts code points, as SQLite's length() does, so that an emoji is not two characters. */
-export function countCharacters(text: string): number {
-  return Array.from(text).length;
 }
 
 export function createSnapshot(

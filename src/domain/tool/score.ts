@@ -1,5 +1,5 @@
 import { sumValues } from '@/domain/numbers/arithmetic';
-import { formatSigned, formatTrimmed } from '@/domain/numbers/format-number';
+import { formatSignedTrimmed, formatTrimmed } from '@/domain/numbers/format-number';
 
 import { type Classification, classifyValue, findBand, type RangeBand } from './bands';
 import type { ChecklistInput, ChoiceInput, Inputs, Option } from './inputs';
@@ -78,7 +78,7 @@ function describeScheme(item: ScoreItem): NonNullable<SumStep['scheme']> {
   if (item.kind === 'checklist') {
     return item.options.map(({ label, points = 0 }) => ({
       label,
-      rangeText: formatSigned(points),
+      rangeText: formatSignedTrimmed(points),
     }));
   }
   const { minPoints, maxPoints } = getItemRange(item);

@@ -8,13 +8,14 @@ import { formatTrimmed } from '@/domain/numbers/format-number';
 import { Banner } from '@/ui/banner';
 import { Card } from '@/ui/card';
 import { DetailCard } from '@/ui/detail-card';
+import { goBack } from '@/ui/go-back';
 import { FieldMessage } from '@/ui/keypad/field-message';
 import { type KeypadInputHandle, KeypadTextInput } from '@/ui/keypad/keypad-text-input';
 import { NumericKeypad } from '@/ui/keypad/numeric-keypad';
 import { UnitLabel } from '@/ui/keypad/unit-label';
 import { RowLabel } from '@/ui/row-label';
 import { Screen, ScreenScrollView } from '@/ui/screen';
-import { goBack, ScreenHeader } from '@/ui/screen-header';
+import { ScreenHeader } from '@/ui/screen-header';
 import { useAnnouncement } from '@/ui/use-announcement';
 
 import { DilutionBanner, GroupControl } from './patient-controls';

@@ -6,8 +6,8 @@ import { Pressable, View } from 'react-native';
 
 import { describePatient } from '@/domain/cpr/report';
 import { IconButton } from '@/ui/button';
+import { goBack } from '@/ui/go-back';
 import { Icon } from '@/ui/icon';
-import { goBack } from '@/ui/screen-header';
 import { Text } from '@/ui/text';
 
 import { ElapsedClock } from './elapsed-clock';

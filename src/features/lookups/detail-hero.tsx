@@ -1,9 +1,8 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { GradientFill } from '@/ui/gradient-fill';
 import { Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
-import { RADII, SCREEN_MARGIN } from '@/ui/tokens';
 
 /** A longer title takes a smaller size. */
 const MAX_LARGE_TITLE_LENGTH = 70;
@@ -17,21 +16,10 @@ interface DetailHeroProps {
 
 /** The gradient card that opens a detail page. Unlike a result card, it grows with its text. */
 export function DetailHero({ label, code, title, caption }: DetailHeroProps): ReactNode {
-  const colors = useColors();
   const isTitleLarge = !code && title.length <= MAX_LARGE_TITLE_LENGTH;
   return (
-    <LinearGradient
-      colors={[colors.resultStart, colors.resultEnd]}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={{
-        gap: 4,
-        padding: SCREEN_MARGIN,
-        borderRadius: RADII.result,
-        borderWidth: 1,
-        borderColor: colors.resultBorder,
-      }}
-    >
+    <View className="gap-1 overflow-hidden rounded-result border border-result-border bg-result-end p-margin">
+      <GradientFill />
       <Text size="label" font="strong" color="resultMuted" className="uppercase tracking-[0.6px]">
         {label}
       </Text>
@@ -50,6 +38,6 @@ export function DetailHero({ label, code, title, caption }: DetailHeroProps): Re
         {title}
       </Text>
       {caption ? <Text color="resultMuted">{caption}</Text> : null}
-    </LinearGradient>
+    </View>
   );
 }

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { countCharacters, MAX_NOTE_LENGTH } from '@/domain/tool/saved-calculation';
+import { countCharacters, MAX_NOTE_LENGTH } from '@/domain/saved/note-length';
 import { Button } from '@/ui/button';
 import { ConfirmPrompt } from '@/ui/confirm-dialog';
 import { FadeIn } from '@/ui/fade-in';
+import { goBack } from '@/ui/go-back';
 import { useBottomPadding } from '@/ui/screen';
-import { goBack } from '@/ui/screen-header';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { useAnnouncement } from '@/ui/use-announcement';

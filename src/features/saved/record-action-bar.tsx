@@ -8,8 +8,8 @@ import { useCopyText } from '@/features/shell/use-copy-text';
 import { useServices } from '@/services/services-context';
 import { Button, IconButton } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
+import { goBack } from '@/ui/go-back';
 import { BottomBar } from '@/ui/screen';
-import { goBack } from '@/ui/screen-header';
 import { showSnackbar } from '@/ui/snackbar';
 
 interface RecordActionBarProps {

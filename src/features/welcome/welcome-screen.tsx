@@ -1,17 +1,16 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import Lock from 'lucide-react-native/icons/lock';
 import Sigma from 'lucide-react-native/icons/sigma';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { usePreferences } from '@/features/shell/app-storage';
 import { Button } from '@/ui/button';
+import { GradientFill } from '@/ui/gradient-fill';
 import { Icon } from '@/ui/icon';
 import { BottomBar, Screen, ScreenScrollView } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
 import { SHADOWS } from '@/ui/tokens';
 
 import { AbacusDrawing } from './abacus-drawing';
@@ -25,13 +24,12 @@ const HIGHLIGHTS = [
 
 function IntroductionCard(): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
-  const { resultStart, resultEnd } = useColors();
   return (
     <View
       className="grow overflow-hidden rounded-result border border-result-border bg-result-end"
       style={{ boxShadow: SHADOWS.raised }}
     >
-      <LinearGradient colors={[resultStart, resultEnd]} style={StyleSheet.absoluteFill} />
+      <GradientFill />
       <AbacusDrawing />
       <View className="gap-2 px-5 pb-5">
         <View className="mb-1">

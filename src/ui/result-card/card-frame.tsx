@@ -1,9 +1,9 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { CardColors } from '@/domain/tool/result';
+import { GradientFill } from '@/ui/gradient-fill';
 import { useColors } from '@/ui/theme';
 import { SHADOWS, TYPE_SCALE } from '@/ui/tokens';
 import { useFontScale } from '@/ui/use-font-scale';
@@ -26,23 +26,6 @@ export function useCardColors(overrides?: CardColors): CardColors {
 export function useExtraLineCount(isCompact?: boolean): number {
   return useFontScale() > 1 && !isCompact ? 1 : 0;
 }
-
-const Gradient = memo(function Gradient({
-  startColor,
-  endColor,
-}: {
-  startColor: string;
-  endColor: string;
-}) {
-  return (
-    <LinearGradient
-      colors={[startColor, endColor]}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={StyleSheet.absoluteFill}
-    />
-  );
-});
 
 interface CardFrameProps {
   colors: CardColors;
@@ -71,7 +54,7 @@ export function CardFrame({ colors, isCompact, children }: CardFrameProps): Reac
         boxShadow: SHADOWS.raised,
       }}
     >
-      <Gradient startColor={startColor} endColor={endColor} />
+      <GradientFill startColor={startColor} endColor={endColor} />
       {/* Out of the flow, so that a new result lays out only the card. */}
       <View className={`absolute bottom-0 left-0 right-0 top-0 ${layoutClasses}`}>{children}</View>
     </View>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatSigned } from '@/domain/numbers/format-number';
+import { formatSignedTrimmed } from '@/domain/numbers/format-number';
 import type { SumStep } from '@/domain/tool/steps';
 import { formatStepResult } from '@/domain/tool/typeset-formula';
 import { Text } from '@/ui/text';
@@ -41,7 +41,7 @@ export function SumList({ step }: { step: SumStep }): ReactNode {
             className={`rounded-md px-1.5 ${value === 0 ? 'bg-surface-alt' : 'bg-primary-soft'}`}
           >
             <Text font="monoStrong" color={value === 0 ? 'muted' : 'primary'}>
-              {formatSigned(value, 4)}
+              {formatSignedTrimmed(value, 4)}
             </Text>
           </View>
         </View>

@@ -1,4 +1,4 @@
-import { formatSigned } from '@/domain/numbers/format-number';
+import { formatSignedTrimmed } from '@/domain/numbers/format-number';
 import type { ToolGuide } from '@/domain/tool/definition';
 
 import type { AxisRange } from './calculation';
@@ -14,7 +14,7 @@ export const AXIS_STRINGS = {
 };
 
 export function formatDegrees(degrees: number): string {
-  return `${formatSigned(degrees, 0)}°`;
+  return `${formatSignedTrimmed(degrees, 0)}°`;
 }
 
 export function formatAxisRange([startDegrees, endDegrees]: AxisRange): string {

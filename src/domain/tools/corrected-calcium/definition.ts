@@ -1,5 +1,5 @@
 import { buildReferenceBands } from '@/domain/electrolytes/reference-bands';
-import { formatSigned } from '@/domain/numbers/format-number';
+import { formatSignedTrimmed } from '@/domain/numbers/format-number';
 import { roundTo } from '@/domain/numbers/rounding';
 import { CALCIUM_UNITS, convertFromCanonical, findUnit, type Unit } from '@/domain/numbers/units';
 import type { RangeBand } from '@/domain/tool/bands';
@@ -100,7 +100,7 @@ function buildResult(values: CalciumValues, context: ToolContext): Outcome {
       variant: 'Payne',
       ...corrected,
       unit: unit.label,
-      summary: `Medido: ${measured.valueText} · Correção: ${formatSigned(corrected.value - measured.value)}`,
+      summary: `Medido: ${measured.valueText} · Correção: ${formatSignedTrimmed(corrected.value - measured.value)}`,
       steps: buildSteps(values, correctedMgDl, unit),
     },
   };

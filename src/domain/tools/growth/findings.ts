@@ -1,6 +1,6 @@
 import type { LmsScore } from '@/domain/curves/lms';
 import { formatMeasurement, formatPercentile, formatZScore } from '@/domain/curves/strings';
-import { formatSigned } from '@/domain/numbers/format-number';
+import { formatSignedTrimmed } from '@/domain/numbers/format-number';
 import type { ToolContext } from '@/domain/tool/definition';
 import type { DetailRow, Notice, ToolResult } from '@/domain/tool/result';
 
@@ -46,8 +46,8 @@ function buildImplausibleNotice({ indicator }: IndicatorScore): Notice {
     severity: 'warning',
     text: GROWTH_STRINGS.describeImplausible(
       INDICATOR_LABELS[indicator],
-      formatSigned(min),
-      formatSigned(max),
+      formatSignedTrimmed(min),
+      formatSignedTrimmed(max),
     ),
   };
 }

@@ -1,5 +1,5 @@
 import type { ChartPoint } from '@/domain/curves/chart';
-import { formatWithSign, appendUnit, formatNumber } from '@/domain/numbers/format-number';
+import { formatSignedNumber, appendUnit, formatNumber } from '@/domain/numbers/format-number';
 import { roundTo } from '@/domain/numbers/rounding';
 import type { Unit } from '@/domain/numbers/units';
 import { selectBand } from '@/domain/tool/bands';
@@ -46,7 +46,7 @@ function buildHeadline({
   return {
     title: PHOTOTHERAPY_STRINGS.difference,
     value: roundTo(-margin, unit.decimals),
-    valueText: formatWithSign(-margin, unit.decimals),
+    valueText: formatSignedNumber(-margin, unit.decimals),
     unit: unit.label,
     summary: needsSerum
       ? PHOTOTHERAPY_STRINGS.describeUnconfirmed(formatBilirubin(threshold, unit))

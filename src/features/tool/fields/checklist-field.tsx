@@ -1,7 +1,7 @@
 import { type ReactNode, useCallback } from 'react';
 import { View } from 'react-native';
 
-import { formatSigned } from '@/domain/numbers/format-number';
+import { formatSignedTrimmed } from '@/domain/numbers/format-number';
 import { getTickedOptions, NONE_ENTRY, toggleChecklistValue } from '@/domain/tool/checklist';
 import type { ChecklistInput } from '@/domain/tool/inputs';
 import { TOOL_STRINGS } from '@/domain/tool/strings';
@@ -39,7 +39,7 @@ export function ChecklistField({
           value={option.value}
           label={option.label}
           hint={option.hint}
-          badge={option.badge ?? (hasPoints ? formatSigned(option.points ?? 0) : undefined)}
+          badge={option.badge ?? (hasPoints ? formatSignedTrimmed(option.points ?? 0) : undefined)}
           isSelected={tickedOptions.includes(option)}
           onSelect={toggleValue}
         />

@@ -2,7 +2,7 @@ import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatSigned } from '@/domain/numbers/format-number';
+import { formatSignedTrimmed } from '@/domain/numbers/format-number';
 import type { ChoiceInput, Option } from '@/domain/tool/inputs';
 import { RowLabel } from '@/ui/row-label';
 import { type Segment, SegmentedControl } from '@/ui/segmented-control';
@@ -12,7 +12,7 @@ import { HeadingRow } from './section-heading';
 import { useAnswer } from './use-answer';
 
 function createSegment({ value, label, shortLabel, points }: Option): Segment<string> {
-  const pointsText = points ? ` (${formatSigned(points)})` : '';
+  const pointsText = points ? ` (${formatSignedTrimmed(points)})` : '';
   return { value, label: `${shortLabel ?? label}${pointsText}`, accessibilityLabel: label };
 }
 
