@@ -3,14 +3,13 @@ import { expect, test } from '@playwright/test';
 import { getButton } from './actions';
 import { setElapsedSeconds, startCode } from './cpr-actions';
 import { openApp } from './open-app';
+import { waitForWrites } from './wait-for-writes';
 
 test('a code survives a reload and ends in Salvos', async ({ page }) => {
   await startCode(page);
   await getButton(page, /^Choque/).click();
-  // Reads queue behind writes, so a loaded Salvos tab shows that the shock has been committed.
   await getButton(page, 'Minimizar').click();
-  await page.getByRole('tab', { name: 'Salvos' }).click();
-  await page.getByText('Nenhum cálculo salvo').waitFor();
+  await waitForWrites(page);
 
   await setElapsedSeconds(page, 860);
   await openApp(page, '/saved');

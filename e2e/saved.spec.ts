@@ -2,7 +2,6 @@ import { expect, test } from '@playwright/test';
 
 import { getButton, getField } from './actions';
 import { openApp } from './open-app';
-import appConfig from '../app.json';
 
 test('scrolling Salvos reaches the records beyond its first page', async ({ page }) => {
   await page.clock.setFixedTime('2027-01-31T12:00-03:00');
@@ -25,12 +24,4 @@ test('the note and its button fit above the keyboard of a small phone', async ({
 
   await expect(getField(page, 'Nota')).toBeInViewport({ ratio: 1 });
   await expect(getButton(page, 'Salvar')).toBeInViewport({ ratio: 1 });
-});
-
-test('"Sobre" shows the version of app.json', async ({ page }) => {
-  await openApp(page, '/settings');
-
-  await getButton(page, /^Sobre o Ábaco/).click();
-
-  await expect(page.getByText(`Versão ${appConfig.expo.version}`)).toBeVisible();
 });

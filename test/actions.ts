@@ -32,9 +32,19 @@ export async function fillFields(textsByField: Record<string, string>) {
   await pressButton('Fechar teclado');
 }
 
+/** Fills the LDL tool with a panel whose result is 139 mg/dL. */
+export function fillLipidPanel() {
+  return fillFields({ 'Colesterol total': '220', HDL: '45', Triglicérides: '180' });
+}
+
 export async function enterText(fieldName: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(fieldName), text);
   await flushUpdates();
+}
+
+/** Types query into the home screen's search field. */
+export function searchTools(query: string) {
+  return enterText('Buscar escore, fórmula ou sigla', query);
 }
 
 export async function saveCalculation(note: string) {

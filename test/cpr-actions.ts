@@ -1,23 +1,9 @@
-import { act, screen, within } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { pressButton } from './actions';
+import { formatEvents } from './cpr-codes';
 import { createFakeServices } from './fake-services';
-import { flushUpdates, renderApp } from './render-app';
-
-const appStateListeners = new Set<(appState: string) => void>();
-
-beforeEach(() => {
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => void appStateListeners.delete(listener) };
-  });
-});
-
-export async function setAppState(appState: 'active' | 'inactive' | 'background') {
-  act(() => appStateListeners.forEach((listener) => listener(appState)));
-  await flushUpdates();
-}
+import { advanceTime, renderApp } from './render-app';
 
 /** Opens the timer, not yet started, and returns the app's services. */
 export async function renderTimer(permission = 'granted') {
@@ -35,7 +21,7 @@ export async function renderRunningCode(permission = 'granted') {
 /** Moves the injected clock by durationSeconds, then lets the timer tick once. */
 export async function advanceClock(services, durationSeconds: number) {
   services.clock.nowMs += durationSeconds * 1000;
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await advanceTime(1000);
 }
 
 export async function endCode() {
@@ -50,7 +36,5 @@ export function getRecentEvents() {
 /** Reads each stored log's events as "type@seconds", oldest log first. */
 export async function readStoredEvents({ connection }) {
   const rows = await connection.getAllAsync('SELECT events FROM code_logs ORDER BY started_at');
-  return rows.map(({ events }) =>
-    JSON.parse(events).map(({ type, elapsedMs }) => `${type}@${elapsedMs / 1000}`),
-  );
+  return rows.map(({ events }) => formatEvents(JSON.parse(events)));
 }

@@ -1,4 +1,4 @@
-import type { CodeEventType } from '@/domain/cpr/code-log';
+import { type CodeEvent, type CodeEventType, UNKNOWN_PATIENT } from '@/domain/cpr/code-log';
 import { addEvent, advanceCode, createCode, type RunningCode } from '@/domain/cpr/running-code';
 
 import { TEST_NOW } from './evaluate';
@@ -16,6 +16,11 @@ export function buildCode(
 ) {
   return events.reduce(
     (code, [elapsedSeconds, type, text]) => addEvent(advanceTo(code, elapsedSeconds), type, text),
-    createCode('code', START_MS, { group: null, weightKg: null }),
+    createCode('code', START_MS, UNKNOWN_PATIENT),
   );
+}
+
+/** Formats each event as "type@seconds". */
+export function formatEvents(events: readonly CodeEvent[]) {
+  return events.map(({ type, elapsedMs }) => `${type}@${elapsedMs / 1000}`);
 }

@@ -49,3 +49,9 @@ export async function createFakeServices(overrides = {}) {
     ...overrides,
   };
 }
+
+export function createServicesThatCannotOpen() {
+  return createFakeServices({
+    openSqlite: () => Promise.reject(new Error('unable to open database file')),
+  });
+}

@@ -6,11 +6,14 @@ import { createFakeServices } from './fake-services';
 
 const FRAME_MS = 20;
 
+/** Runs the timers due within durationMs. The fake services' clock does not move. */
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
 /** Lets pending promises settle and draws the next frames. */
 export async function flushUpdates() {
-  for (let frameIndex = 0; frameIndex < 3; frameIndex++) {
-    await act(() => jest.advanceTimersByTimeAsync(FRAME_MS));
-  }
+  for (let frameIndex = 0; frameIndex < 3; frameIndex++) await advanceTime(FRAME_MS);
 }
 
 /** Starts the whole app at url and returns its services. A first launch stops at the disclaimer. */

@@ -1,17 +1,11 @@
 import { ldlTool } from '@/domain/tools/ldl';
 import { writeCodeLog } from '@/storage/code-logs';
-import { createDatabase } from '@/storage/database';
-import { migrateDatabase } from '@/storage/migrations';
 import { insertCalculation } from '@/storage/saved-calculations';
 
 import { TEST_NOW } from './evaluate';
 import { createFakeServices } from './fake-services';
+import { openDatabase } from './sqlite';
 import { createSampleCalculation, createSampleCodeLog } from '../dev/sample-records';
-
-export async function openDatabase(connection) {
-  await migrateDatabase(connection);
-  return createDatabase(connection);
-}
 
 /** Creates an LDL of 139 mg/dL (220, 45 and 180 mg/dL) with the id `ldl`, saved at TEST_NOW. */
 function createCalculation(overrides = {}) {

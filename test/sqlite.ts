@@ -1,5 +1,8 @@
 import initSqlJs from 'sql.js';
 
+import { createDatabase } from '@/storage/database';
+import { migrateDatabase } from '@/storage/migrations';
+
 /**
  * Creates a real in-memory SQLite database with the interface of expo-sqlite's connection.
  * Set `failsWrites` to make every statement reject, as on a full disk.
@@ -36,4 +39,11 @@ export async function createTestConnection(databaseBytes?: Uint8Array) {
     },
   };
   return connection;
+}
+
+/** Migrates existingConnection, or a new one, and returns the app's Database over it. */
+export async function openDatabase(existingConnection?) {
+  const connection = existingConnection ?? (await createTestConnection());
+  await migrateDatabase(connection);
+  return createDatabase(connection);
 }

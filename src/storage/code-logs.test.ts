@@ -1,7 +1,6 @@
 import { closeLog } from '@/domain/cpr/running-code';
 import { buildCode, START_MS } from '@test/cpr-codes';
-import { openDatabase } from '@test/saved-records';
-import { createTestConnection } from '@test/sqlite';
+import { openDatabase } from '@test/sqlite';
 
 import {
   deleteEndedCodeLogs,
@@ -19,7 +18,7 @@ const ENDED_LOG = {
 };
 
 async function openDatabaseWithLogs() {
-  const database = await openDatabase(await createTestConnection());
+  const database = await openDatabase();
   await writeCodeLog(database, ENDED_LOG);
   await writeCodeLog(database, { ...buildCode().log, id: 'running' });
   return database;

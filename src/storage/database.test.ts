@@ -1,10 +1,9 @@
-import { openDatabase } from '@test/saved-records';
-import { createTestConnection } from '@test/sqlite';
+import { openDatabase } from '@test/sqlite';
 
 import { insertFavourite, listFavouriteIds } from './favourites';
 
 test('a rollback does not erase a write that was issued during the transaction', async () => {
-  const database = await openDatabase(await createTestConnection());
+  const database = await openDatabase();
 
   await Promise.allSettled([
     database.runTransaction(async (transaction) => {

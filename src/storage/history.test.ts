@@ -1,4 +1,5 @@
-import { createServicesWithRecords, openDatabase } from '@test/saved-records';
+import { createServicesWithRecords } from '@test/saved-records';
+import { openDatabase } from '@test/sqlite';
 
 import { findRunningCodeLog } from './code-logs';
 import { insertFavourite, listFavouriteIds } from './favourites';

@@ -1,10 +1,9 @@
-import { openDatabase } from '@test/saved-records';
-import { createTestConnection } from '@test/sqlite';
+import { openDatabase } from '@test/sqlite';
 
 import { insertRecent, listRecentIds } from './recents';
 
 test('keeps the 10 most recent tools, each once', async () => {
-  const database = await openDatabase(await createTestConnection());
+  const database = await openDatabase();
 
   for (const toolId of 'abcdefghijkle') await insertRecent(database, toolId, 0);
 

@@ -1,7 +1,7 @@
+import { normalizeSpaces } from '@test/normalize-spaces';
+
 import { describeChildAdrenaline, describeNextDose, listDoseRows } from './doses';
 import { readWeight } from './weight';
-
-const normalizeSpaces = (text: string) => text.replaceAll('\u00A0', ' ');
 
 test.each([
   [null, null, 'adrenaline', 0, '1ª dose'],

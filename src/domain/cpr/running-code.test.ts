@@ -1,12 +1,8 @@
 import fc from 'fast-check';
 
-import { advanceTo, buildCode, START_MS } from '@test/cpr-codes';
+import { advanceTo, buildCode, formatEvents, START_MS } from '@test/cpr-codes';
 
 import { closeAbandonedLog, removeLastUserEvent, restoreCode } from './running-code';
-
-function listEvents({ events }) {
-  return events.map(({ type, elapsedMs }) => `${type}@${elapsedMs / 1000}`);
-}
 
 test('logs no cycle end before 2 minutes', () => {
   expect(advanceTo(buildCode(), 119.9).log.events).toEqual([]);
@@ -15,13 +11,13 @@ test('logs no cycle end before 2 minutes', () => {
 test('logs each missed cycle end once, at its own time', () => {
   const code = advanceTo(advanceTo(buildCode(), 400), 401);
 
-  expect(listEvents(code.log)).toEqual(['cycleEnd@120', 'cycleEnd@240', 'cycleEnd@360']);
+  expect(formatEvents(code.log.events)).toEqual(['cycleEnd@120', 'cycleEnd@240', 'cycleEnd@360']);
 });
 
 test('a shock starts a new 2-minute cycle', () => {
   const code = advanceTo(buildCode([70, 'shock']), 200);
 
-  expect(listEvents(code.log)).toEqual(['shock@70', 'cycleEnd@190']);
+  expect(formatEvents(code.log.events)).toEqual(['shock@70', 'cycleEnd@190']);
 });
 
 test.each([
@@ -34,19 +30,22 @@ test.each([
 test('cycles stop at ROSC and count again from a new arrest', () => {
   const code = advanceTo(buildCode([100, 'rosc'], [500, 'rearrest']), 700);
 
-  expect(listEvents(code.log)).toEqual(['rosc@100', 'rearrest@500', 'cycleEnd@620']);
+  expect(formatEvents(code.log.events)).toEqual(['rosc@100', 'rearrest@500', 'cycleEnd@620']);
 });
 
 test('undoing a shock restores the cycle end that it prevented', () => {
   const code = removeLastUserEvent(advanceTo(buildCode([115, 'shock']), 125));
 
-  expect(listEvents(code.log)).toEqual(['cycleEnd@120']);
+  expect(formatEvents(code.log.events)).toEqual(['cycleEnd@120']);
 });
 
 test('undo removes the last event of the user, not a later cycle end', () => {
   const code = advanceTo(buildCode([10, 'adrenaline'], [20, 'amiodarone']), 125);
 
-  expect(listEvents(removeLastUserEvent(code).log)).toEqual(['adrenaline@10', 'cycleEnd@120']);
+  expect(formatEvents(removeLastUserEvent(code).log.events)).toEqual([
+    'adrenaline@10',
+    'cycleEnd@120',
+  ]);
 });
 
 test('keeps counting after the clock is set back by an hour', () => {
@@ -78,5 +77,5 @@ test('an abandoned log ends at the last event of the user', () => {
   const log = closeAbandonedLog(advanceTo(buildCode([130, 'adrenaline']), 86_400));
 
   expect(log.endedAtMs).toBe(START_MS + 130_000);
-  expect(listEvents(log)).toEqual(['cycleEnd@120', 'adrenaline@130', 'abandoned@130']);
+  expect(formatEvents(log.events)).toEqual(['cycleEnd@120', 'adrenaline@130', 'abandoned@130']);
 });

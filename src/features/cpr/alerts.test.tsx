@@ -2,13 +2,13 @@ import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { pressButton, pressByRole } from '@test/actions';
+import { setAppState } from '@test/app-state';
 import {
   advanceClock,
   endCode,
   readStoredEvents,
   renderRunningCode,
   renderTimer,
-  setAppState,
 } from '@test/cpr-actions';
 import { START_MS } from '@test/cpr-codes';
 

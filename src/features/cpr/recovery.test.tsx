@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, selectOption } from '@test/actions';
+import { setAppState } from '@test/app-state';
 import {
   advanceClock,
   endCode,
   getRecentEvents,
   readStoredEvents,
   renderRunningCode,
-  setAppState,
 } from '@test/cpr-actions';
-import { createFakeServices } from '@test/fake-services';
+import { createServicesThatCannotOpen } from '@test/fake-services';
 import { renderApp, restartApp } from '@test/render-app';
 
 /** No timer runs meanwhile, as in a suspended app. */
@@ -128,8 +128,7 @@ describe('when a write fails', () => {
   });
 
   test('a code runs without a database', async () => {
-    const openSqlite = () => Promise.reject(new Error('unable to open database file'));
-    await renderApp('/cpr', await createFakeServices({ openSqlite }));
+    await renderApp('/cpr', await createServicesThatCannotOpen());
 
     await pressButton('Iniciar');
     await pressButton(/^Choque/);

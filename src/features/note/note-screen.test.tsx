@@ -4,7 +4,7 @@ import { AccessibilityInfo, Modal } from 'react-native';
 
 import { enterText, pressButton } from '@test/actions';
 import { showKeyboard } from '@test/keyboard';
-import { flushUpdates, renderApp } from '@test/render-app';
+import { advanceTime, flushUpdates, renderApp } from '@test/render-app';
 
 import { openNoteEditor } from './note-request';
 
@@ -52,7 +52,7 @@ test('returns to the note when the user goes back from the question', async () =
 test('announces an oversized note to a screen reader', async () => {
   await enterText('Nota', 'a'.repeat(501));
 
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await advanceTime(1000);
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     'A nota passa de 500 caracteres.',

@@ -1,6 +1,6 @@
-import { screen } from 'expo-router/testing-library';
+import { screen } from '@testing-library/react-native';
 
-import { enterText, fillFields, openTab, pressButton, saveCalculation } from '@test/actions';
+import { enterText, fillLipidPanel, openTab, pressButton, saveCalculation } from '@test/actions';
 import { renderApp } from '@test/render-app';
 import { createServicesWithRecords } from '@test/saved-records';
 
@@ -36,7 +36,7 @@ test('shows a calculation that was saved after the list was first opened', async
   await renderApp('/saved');
   await openTab('Ferramentas');
   await pressButton(/^Colesterol LDL/);
-  await fillFields({ 'Colesterol total': '220', HDL: '45', Triglicérides: '180' });
+  await fillLipidPanel();
   await saveCalculation('Leito 4');
   await pressButton('Voltar');
 

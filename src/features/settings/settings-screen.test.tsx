@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, openTab, pressButton, pressByRole, selectOption } from '@test/actions';
+import { openTab, pressButton, pressByRole, searchTools, selectOption } from '@test/actions';
 import { renderApp, restartApp } from '@test/render-app';
 
 async function openLdl() {
@@ -37,7 +37,7 @@ describe.each(['CKD-EPI', 'MDRD', 'Cockcroft-Gault'])(
     });
 
     test('it is the first match of "TFG"', async () => {
-      await enterText('Buscar escore, fórmula ou sigla', 'TFG');
+      await searchTools('TFG');
 
       expect(getFirstGfrTitle()).toHaveTextContent(expectedTitle);
     });

@@ -1,16 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, getResultCard, pressButton } from '@test/actions';
-import { createFakeServices } from '@test/fake-services';
+import { fillLipidPanel, getResultCard, pressButton } from '@test/actions';
+import { createFakeServices, createServicesThatCannotOpen } from '@test/fake-services';
 import { renderApp } from '@test/render-app';
 import { createServicesWithRecords } from '@test/saved-records';
 
 const BANNER_TITLE = 'Não é possível salvar agora';
-
-const createServicesThatCannotOpen = () =>
-  createFakeServices({
-    openSqlite: () => Promise.reject(new Error('unable to open database file')),
-  });
 
 async function createServicesThatCannotMigrate() {
   const services = await createFakeServices();
@@ -38,7 +33,7 @@ describe.each([
   test('a calculator gives its result without offering to save it', async () => {
     await renderApp('/tool/ldl', await createServices());
 
-    await fillFields({ 'Colesterol total': '220', HDL: '45', Triglicérides: '180' });
+    await fillLipidPanel();
 
     expect(getResultCard().getByText('139')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Salvar cálculo' })).toBeDisabled();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, openTab, pressButton, pressByRole } from '@test/actions';
+import { fillLipidPanel, openTab, pressButton, pressByRole } from '@test/actions';
 import { renderApp, restartApp } from '@test/render-app';
 
 const SWITCH_LABEL = 'Estatísticas anônimas';
@@ -46,7 +46,7 @@ test('sends only the tool and the time of a completed calculation', async () => 
   services.network.setOnline(true);
   await restartApp(services, '/tool/ldl');
 
-  await fillFields({ 'Colesterol total': '220', HDL: '45', Triglicérides: '180' });
+  await fillLipidPanel();
 
   expect(services.stats.events).toStrictEqual([
     { toolId: 'ldl', event: 'open', at: '2027-01-08T12:41:00.000Z' },

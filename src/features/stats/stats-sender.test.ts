@@ -1,6 +1,6 @@
 import { listQueuedEvents } from '@/storage/stats-queue';
 import { createFakeNetwork, createFakeServices } from '@test/fake-services';
-import { openDatabase } from '@test/saved-records';
+import { openDatabase } from '@test/sqlite';
 
 import { startStatsSender } from './stats-sender';
 

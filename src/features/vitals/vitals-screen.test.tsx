@@ -1,10 +1,11 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { getResultCard, pressButton, selectOption } from '@test/actions';
+import { emitAppStateEvent } from '@test/app-state';
 import { createFakeServices } from '@test/fake-services';
-import { renderApp } from '@test/render-app';
+import { advanceTime, renderApp } from '@test/render-app';
 
 /** Date.now follows Jest's fake timers, so the clock and the ticks advance together. */
 async function renderVitals() {
@@ -12,7 +13,6 @@ async function renderVitals() {
 }
 
 const getTapArea = () => screen.getByRole('button', { name: /^Toque / });
-const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 /** Starts the count with one tap, then taps tapCount times. */
 async function tapBeats(tapCount: number) {
@@ -27,11 +27,6 @@ async function tapBeats(tapCount: number) {
 async function finishCount(tapCount: number) {
   await tapBeats(tapCount);
   await advanceTime(61_000);
-}
-
-function emitAppEvent(eventName: string, appState?: string) {
-  const calls = jest.mocked(AppState.addEventListener).mock.calls;
-  act(() => calls.findLast(([name]) => name === eventName)?.[1](appState));
 }
 
 test('drops no tap at 220 per minute', async () => {
@@ -176,7 +171,7 @@ test.each([
   await renderVitals();
   await tapBeats(10);
 
-  emitAppEvent(eventName, appState);
+  await emitAppStateEvent(eventName, appState);
   await advanceTime(15_000);
 
   expect(screen.getByText('Contagem interrompida')).toBeVisible();
