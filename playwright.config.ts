@@ -4,6 +4,9 @@ import { getChromiumOptions } from './scripts/chromium';
 
 const port = Number(process.env.PREVIEW_PORT ?? 4173);
 
+/** A scroll animation that is still running cancels a press, which would make a test flaky. */
+const WITHOUT_MOTION = { contextOptions: { reducedMotion: 'reduce' } } as const;
+
 export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
@@ -21,7 +24,7 @@ export default defineConfig({
   },
   webServer: { command: `sirv dev/dist --single --quiet --host 127.0.0.1 --port ${port}`, port },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts', use: WITHOUT_MOTION },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',
@@ -34,6 +37,7 @@ export default defineConfig({
       testDir: 'e2e/screenshots',
       testMatch: '*.scenes.ts',
       timeout: 600_000,
+      use: WITHOUT_MOTION,
     },
     { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 600_000 },
   ],

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useCallback, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
 
 import { clampValue } from '@/domain/numbers/arithmetic';
 
@@ -17,10 +17,12 @@ export function FormScrollView({ children }: { children: ReactNode }): ReactNode
   const scrollIntoView = useCallback((target: View | null) => {
     if (!contentRef.current) return;
     target?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      viewportRef.current?.measure((_x, _y, _viewportWidth, viewportHeight) => {
+      viewportRef.current?.measure(async (_x, _y, _viewportWidth, viewportHeight) => {
         const minOffset = top + height + SCROLL_MARGIN - viewportHeight;
         const offset = clampValue(offsetRef.current, minOffset, top - SCROLL_MARGIN);
-        if (offset !== offsetRef.current) scrollRef.current?.scrollTo({ y: offset });
+        if (offset === offsetRef.current) return;
+        const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();
+        scrollRef.current?.scrollTo({ y: offset, animated: !isMotionReduced });
       });
     });
   }, []);
