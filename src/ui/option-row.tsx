@@ -1,9 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Badge } from './badge';
-import { Icon } from './icon';
 import { Text } from './text';
 
 interface OptionRowProps {
@@ -18,6 +16,25 @@ interface OptionRowProps {
   hasTopBorder?: boolean;
   onSelect: (value: string) => void;
 }
+
+/** The tick is two rotated borders, which mount faster than an SVG icon. */
+const TICK_STYLE = { transform: [{ rotate: '-45deg' }] };
+
+const OptionLabel = memo(function OptionLabel({
+  label,
+  hint,
+  isDense,
+}: Pick<OptionRowProps, 'label' | 'hint' | 'isDense'>) {
+  if (!hint) return <Text className="flex-1">{label}</Text>;
+  return (
+    <View className="flex-1">
+      <Text>{label}</Text>
+      <Text size={isDense ? 'label' : 'caption'} color="muted" className={isDense ? '-mt-0.5' : ''}>
+        {hint}
+      </Text>
+    </View>
+  );
+});
 
 export const OptionRow = memo(function OptionRow({
   role,
@@ -44,20 +61,14 @@ export const OptionRow = memo(function OptionRow({
       className={`flex-row items-center gap-3 px-3.5 active:bg-control ${heightClasses} ${borderClasses} ${isSelected ? 'bg-primary-soft' : 'bg-surface'}`}
     >
       <View className={`h-6 w-6 items-center justify-center border-2 ${shapeClass} ${markClasses}`}>
-        {isSelected && <Icon glyph={Check} size={15} color="onPrimary" strokeWidth={3} />}
+        {isSelected && (
+          <View
+            className="-mt-0.5 h-1.5 w-[11px] border-b-2 border-l-2 border-on-primary"
+            style={TICK_STYLE}
+          />
+        )}
       </View>
-      <View className="flex-1">
-        <Text>{label}</Text>
-        {hint ? (
-          <Text
-            size={isDense ? 'label' : 'caption'}
-            color="muted"
-            className={isDense ? '-mt-0.5' : ''}
-          >
-            {hint}
-          </Text>
-        ) : null}
-      </View>
+      <OptionLabel label={label} hint={hint} isDense={isDense} />
       {badge ? <Badge text={badge} isSelected={isSelected} /> : null}
     </Pressable>
   );

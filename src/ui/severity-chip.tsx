@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 
 import type { Severity } from '@/domain/tool/bands';
 
@@ -20,22 +19,18 @@ export const SeverityChip = memo(function SeverityChip({
 }: SeverityChipProps) {
   const colors = useColors();
   return (
-    <View
-      className={`shrink rounded-field border ${isSmall ? 'px-2 py-px' : 'px-2.5 py-[3px]'}`}
+    <Text
+      size={isSmall ? 'label' : 'caption'}
+      font="strong"
+      color={severity ? `${severity}Text` : 'resultText'}
+      numberOfLines={2}
+      className={`shrink rounded-field border text-center ${isSmall ? 'px-2 py-px' : 'px-2.5 py-[3px]'}`}
       style={{
         backgroundColor: severity ? colors[`${severity}Fill`] : colors.whiteOverlay,
         borderColor: severity === 'neutral' ? colors.border : 'transparent',
       }}
     >
-      <Text
-        size={isSmall ? 'label' : 'caption'}
-        font="strong"
-        color={severity ? `${severity}Text` : 'resultText'}
-        numberOfLines={2}
-        className="text-center"
-      >
-        {label}
-      </Text>
-    </View>
+      {label}
+    </Text>
   );
 });

@@ -5,7 +5,7 @@ import type { Evaluation } from '@/domain/tool/evaluate-tool';
 import type { Inputs } from '@/domain/tool/inputs';
 import { listRequiredKeys } from '@/domain/tool/progress';
 import type { ToolResult } from '@/domain/tool/result';
-import type { ResultCardProps } from '@/ui/result-card/result-card';
+import type { CardContent } from '@/ui/result-card/card-content';
 
 /** The most characters of input names that fit the card's summary line on a narrow phone. */
 const MAX_NAMES_LENGTH = 36;
@@ -19,7 +19,7 @@ function listNames(inputs: Inputs, keys: readonly string[]): string {
   return cutIndex > 0 ? `${fullText.slice(0, cutIndex)}…` : (names[0] ?? '');
 }
 
-function describeResult({ classification, ...result }: ToolResult): ResultCardProps {
+function describeResult({ classification, ...result }: ToolResult): CardContent {
   const band = classification?.band;
   return {
     title: result.title,
@@ -38,7 +38,7 @@ export function describeCard(
   { inputs, resultTitle }: ToolDefinition,
   evaluation: Evaluation,
   t: TFunction<'tool'>,
-): ResultCardProps {
+): CardContent {
   const { outcome, preview } = evaluation;
   switch (outcome.status) {
     case 'complete':

@@ -39,7 +39,5 @@ export function ToolResultCard(): ReactNode {
       />
     );
   }
-  return (
-    <ResultCard {...card} title={title} accessory={<WarningsButton />} isCompact={isCompact} />
-  );
+  return <ResultCard {...card} title={title} Accessory={WarningsButton} isCompact={isCompact} />;
 }

@@ -28,7 +28,7 @@ export function useExtraLineCount(isCompact?: boolean): number {
 }
 
 interface CardFrameProps {
-  colors: CardColors;
+  colors?: CardColors;
   isCompact?: boolean;
   children: ReactNode;
 }
@@ -39,7 +39,7 @@ export function CardFrame({ colors, isCompact, children }: CardFrameProps): Reac
   const fontScale = useFontScale();
   const { text, fixed } = HEIGHTS[isCompact ? 'compact' : 'full'];
   const extraLineHeight = useExtraLineCount(isCompact) * TYPE_SCALE.caption.lineHeight;
-  const [startColor, endColor] = colors.gradient;
+  const [startColor, endColor] = useCardColors(colors).gradient;
   const layoutClasses = isCompact
     ? 'flex-row items-center gap-2 px-3.5'
     : 'justify-between px-[17px] pb-2.5 pt-3';

@@ -1,22 +1,13 @@
-import { memo, type ReactNode, useDeferredValue } from 'react';
+import { memo, type ReactNode, use, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
-import type { BandScale } from '@/domain/tool/bands';
 import { useColors } from '@/ui/theme';
 import type { Palette } from '@/ui/tokens';
 
+import { type CardContent, CardContentContext, type Progress } from './card-content';
+
 /** Above this many items, progress is one bar instead of one segment for each item. */
 const MAX_PROGRESS_SEGMENTS = 10;
-
-export interface Progress {
-  answeredCount: number;
-  requiredCount: number;
-}
-
-interface CardScaleProps {
-  scale?: BandScale;
-  progress?: Progress;
-}
 
 interface SegmentProps {
   color: string;
@@ -31,7 +22,7 @@ function listProgressSegments(
     return [
       { color: colors.resultText, weight: answeredCount },
       { color: colors.whiteOverlay, weight: requiredCount - answeredCount },
-    ];
+    ].filter(({ weight }) => weight > 0);
   }
   return Array.from({ length: requiredCount }, (_, index) => ({
     color: index < answeredCount ? colors.resultText : colors.whiteOverlay,
@@ -39,7 +30,7 @@ function listProgressSegments(
   }));
 }
 
-const Track = memo(function Track({ scale, progress }: CardScaleProps) {
+const Track = memo(function Track({ scale, progress }: Pick<CardContent, 'scale' | 'progress'>) {
   const colors = useColors();
   const segments = progress
     ? listProgressSegments(progress, colors)
@@ -67,6 +58,7 @@ const Track = memo(function Track({ scale, progress }: CardScaleProps) {
 });
 
 /** The band scale with its marker, or the form's progress. It is drawn one frame after the value. */
-export function CardScale({ scale, progress }: CardScaleProps): ReactNode {
-  return <Track scale={useDeferredValue(scale)} progress={useDeferredValue(progress)} />;
+export function CardScale(): ReactNode {
+  const { scale, progress } = useDeferredValue(use(CardContentContext));
+  return <Track scale={scale} progress={progress} />;
 }

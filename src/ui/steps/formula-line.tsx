@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -50,6 +50,9 @@ function BoxRun({
   boxes,
   ...appearance
 }: Appearance & { boxes: readonly FormulaBox[] }): ReactNode {
+  const [firstBox] = boxes;
+  if (boxes.length === 1 && firstBox?.type === 'text')
+    return <Box box={firstBox} {...appearance} />;
   return (
     <View className="max-w-full flex-row items-center">
       {boxes.map((box, index) => (
@@ -57,6 +60,11 @@ function BoxRun({
       ))}
     </View>
   );
+}
+
+function Addend(props: Appearance & { boxes: readonly FormulaBox[] }): ReactNode {
+  const canWrap = splitIntoRuns(props.boxes).length > 1;
+  return canWrap ? <BoxRow className="max-w-full" {...props} /> : <BoxRun {...props} />;
 }
 
 /** Lays out boxes in a row that wraps between addends, and between runs where one is too long. */
@@ -74,9 +82,7 @@ function BoxRow({
   return (
     <View className={`flex-row flex-wrap items-center gap-x-1.5 gap-y-2 ${className}`}>
       {addends.length > 1
-        ? addends.map((addend, index) => (
-            <BoxRow key={index} boxes={addend} className="max-w-full" {...appearance} />
-          ))
+        ? addends.map((addend, index) => <Addend key={index} boxes={addend} {...appearance} />)
         : splitIntoRuns(boxes).map((run, index) => (
             <BoxRun key={index} boxes={run} {...appearance} />
           ))}
@@ -108,11 +114,14 @@ function Box({ box, ...appearance }: Appearance & { box: FormulaBox }): ReactNod
           </Text>
         );
       return (
-        <View className="rounded-md bg-primary-soft px-1">
-          <Text font="monoStrong" size={appearance.size} color="primary">
-            {box.text}
-          </Text>
-        </View>
+        <Text
+          font="monoStrong"
+          size={appearance.size}
+          color="primary"
+          className="rounded-md bg-primary-soft px-1"
+        >
+          {box.text}
+        </Text>
       );
     case 'fraction':
       return (
@@ -154,14 +163,18 @@ function Box({ box, ...appearance }: Appearance & { box: FormulaBox }): ReactNod
   }
 }
 
-/** One typeset formula: in symbols, or with values when it has a result. */
-export function FormulaLine({
-  boxes,
-  result,
-}: {
+interface FormulaLineProps {
   boxes: readonly FormulaBox[];
   result?: StepResult;
-}): ReactNode {
+}
+
+/** Each evaluation builds new boxes, most of which equal the previous ones. */
+function isSameLine(previous: FormulaLineProps, next: FormulaLineProps): boolean {
+  return JSON.stringify(previous) === JSON.stringify(next);
+}
+
+/** One typeset formula: in symbols, or with values when it has a result. */
+export const FormulaLine = memo(function FormulaLine({ boxes, result }: FormulaLineProps) {
   const { t } = useTranslation('tool');
   const resultParts = result && formatStepResult(result);
   const resultText = resultParts && `${resultParts.sign}\u00A0${resultParts.text}`;
@@ -177,4 +190,4 @@ export function FormulaLine({
       </BoxRow>
     </View>
   );
-}
+}, isSameLine);

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { applyDateMask, applyTimeMask, formatDate, formatTime } from '@/domain/dates/date-text';
 import { appendUnit } from '@/domain/numbers/format-number';
+import type { Evaluation } from '@/domain/tool/evaluate-tool';
 import { getDisplayText, getDisplayUnit } from '@/domain/tool/form';
 import type { KeypadInput } from '@/domain/tool/inputs';
 import { describeRange } from '@/domain/tool/read-number';
@@ -15,7 +16,6 @@ import { RowLabel } from '@/ui/row-label';
 import { Text } from '@/ui/text';
 
 import { useEvaluation, useSessionState, useToolSession } from '../session-context';
-import type { SessionState } from '../tool-session';
 import { UnitToggle } from './unit-toggle';
 
 interface KeypadFieldProps {
@@ -75,21 +75,16 @@ const FieldLabel = memo(function FieldLabel({ inputKey, input }: KeypadFieldProp
   );
 });
 
-function selectError(
-  { evaluation: { outcome } }: SessionState,
-  inputKey: string,
-): string | undefined {
+function findError({ outcome }: Evaluation, inputKey: string): string | undefined {
   return outcome.status === 'invalid' ? outcome.errors[inputKey] : undefined;
 }
 
 function FieldInput({ inputKey, input }: KeypadFieldProps): ReactNode {
   const { t } = useTranslation('tool');
   const session = useToolSession();
-  const { text, isActive, hasError } = useSessionState((state) => ({
-    text: getDisplayText(input, state.form, inputKey),
-    isActive: state.activeKey === inputKey,
-    hasError: selectError(state, inputKey) !== undefined,
-  }));
+  const text = useSessionState(({ form }) => getDisplayText(input, form, inputKey));
+  const isActive = useSessionState(({ activeKey }) => activeKey === inputKey);
+  const hasError = useSessionState(({ evaluation }) => Boolean(findError(evaluation, inputKey)));
   const format = input.kind === 'number' ? undefined : MOMENT_FORMATS[input.kind];
   return (
     <KeypadTextInput
@@ -109,21 +104,33 @@ function FieldInput({ inputKey, input }: KeypadFieldProps): ReactNode {
   );
 }
 
-function FieldFeedback({ inputKey }: { inputKey: string }): ReactNode {
+function UnitSuggestion({
+  inputKey,
+  unitLabel,
+}: {
+  inputKey: string;
+  unitLabel: string;
+}): ReactNode {
   const { t } = useTranslation('tool');
   const session = useToolSession();
-  const { isActive, error, caution, unitLabel, suggestion } = useSessionState((state) => {
-    const reading = state.evaluation.readings[inputKey];
-    return {
-      isActive: state.activeKey === inputKey,
-      error: selectError(state, inputKey),
-      caution: reading?.caution,
-      unitLabel: reading?.suggestedUnitLabel,
-      suggestion:
-        reading?.suggestedUnitLabel &&
-        appendUnit(state.form.entries[inputKey] ?? '', reading.suggestedUnitLabel),
-    };
-  });
+  const entry = useSessionState(({ form }) => form.entries[inputKey] ?? '');
+  return (
+    <Button
+      label={t('field.useUnit', { quantity: appendUnit(entry, unitLabel) })}
+      variant="soft"
+      isSmall
+      className="self-end"
+      onPress={() => session.reinterpretUnit(inputKey, unitLabel)}
+    />
+  );
+}
+
+function FieldFeedback({ inputKey }: { inputKey: string }): ReactNode {
+  const session = useToolSession();
+  const evaluation = useEvaluation(session.definition);
+  const isActive = useSessionState(({ activeKey }) => activeKey === inputKey);
+  const error = findError(evaluation, inputKey);
+  const { caution, suggestedUnitLabel } = evaluation.readings[inputKey] ?? {};
 
   // A message makes the row taller, which can push it under the keypad.
   useEffect(() => {
@@ -134,14 +141,8 @@ function FieldFeedback({ inputKey }: { inputKey: string }): ReactNode {
     <>
       {error ? <FieldMessage kind="error" text={error} /> : null}
       {caution && !error ? <FieldMessage kind="caution" text={caution} /> : null}
-      {unitLabel && suggestion ? (
-        <Button
-          label={t('field.useUnit', { quantity: suggestion })}
-          variant="soft"
-          isSmall
-          className="self-end"
-          onPress={() => session.reinterpretUnit(inputKey, unitLabel)}
-        />
+      {suggestedUnitLabel ? (
+        <UnitSuggestion inputKey={inputKey} unitLabel={suggestedUnitLabel} />
       ) : null}
     </>
   );

@@ -4,15 +4,14 @@ import { useHaptics } from '@/features/shell/use-haptics';
 
 import { useSessionState, useToolSession } from '../session-context';
 
-/** Returns the entry of a tapped input, and a stable function that derives its next entry. */
-export function useAnswer(
-  inputKey: string,
-): [entry: string, updateEntry: (getNextEntry: (entry: string) => string) => void] {
+type UpdateEntry = (getNextEntry: (entry: string) => string) => void;
+
+/** Returns a stable function that derives the next entry of a tapped input from its current one. */
+export function useUpdateEntry(inputKey: string): UpdateEntry {
   const session = useToolSession();
   const playHaptic = useHaptics();
-  const entry = useSessionState(({ form }) => form.entries[inputKey] ?? '');
-  const updateEntry = useCallback(
-    (getNextEntry: (currentEntry: string) => string) => {
+  return useCallback(
+    (getNextEntry) => {
       playHaptic('selection');
       session.answerInput(
         inputKey,
@@ -21,5 +20,8 @@ export function useAnswer(
     },
     [inputKey, playHaptic, session],
   );
-  return [entry, updateEntry];
+}
+
+export function useAnswer(inputKey: string): [entry: string, updateEntry: UpdateEntry] {
+  return [useSessionState(({ form }) => form.entries[inputKey] ?? ''), useUpdateEntry(inputKey)];
 }
