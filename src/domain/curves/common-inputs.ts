@@ -2,13 +2,11 @@ import { createFixedUnit, LENGTH_UNITS } from '@/domain/numbers/units';
 import { SEX_INPUT } from '@/domain/tool/common-inputs';
 import type { ChoiceInput, NumberInput } from '@/domain/tool/inputs';
 
-import { SEX_LABELS } from './strings';
-
 export const CHILD_SEX_INPUT = {
   ...SEX_INPUT,
   options: [
-    { value: 'male', label: SEX_LABELS.male },
-    { value: 'female', label: SEX_LABELS.female },
+    { value: 'male', label: 'Menino' },
+    { value: 'female', label: 'Menina' },
   ],
 } as const satisfies ChoiceInput;
 

@@ -1,7 +1,8 @@
+import { clampValue } from '@/domain/numbers/arithmetic';
 import { formatNumber, formatSignedTrimmed, formatTrimmed } from '@/domain/numbers/format-number';
 import type { FormulaStep, FormulaTerm, Step, TableStep } from '@/domain/tool/steps';
 
-import { getRow, getRowIndex, type LmsLookup, type LmsScore, type Tail } from './lms';
+import { getLowerRowIndex, getRow, type LmsLookup, type LmsScore, type Tail } from './lms';
 import { LMS_STRINGS, PERCENTILE_DECIMALS, Z_SCORE_DECIMALS } from './strings';
 
 interface LmsNotation {
@@ -18,34 +19,38 @@ type LmsTerms = Record<'measurement' | 'l' | 'm' | 's', FormulaTerm>;
 const L_DECIMALS = 4;
 const S_DECIMALS = 5;
 
+/** Lists the rowIndex of a lookup and the indexes of the two nearest rows, in ascending order. */
+function listVisibleIndexes({ table, rowIndex }: LmsLookup): number[] {
+  if (Number.isInteger(rowIndex)) {
+    const middleIndex = clampValue(rowIndex, 1, table.m.length - 2);
+    return [middleIndex - 1, middleIndex, middleIndex + 1];
+  }
+  const lowerIndex = getLowerRowIndex(table, rowIndex);
+  return [rowIndex, lowerIndex, lowerIndex + 1].sort((first, second) => first - second);
+}
+
 function buildLookupStep(lookup: LmsLookup, notation: LmsNotation): TableStep {
-  const index = getRowIndex(lookup.table, lookup.position);
-  const isOnRow = Number.isInteger(index);
-  const nearestRows = [-2, -1, 0, 1, 2]
-    .map((offset) => Math.round(index) + offset)
-    .filter(
-      (candidate) => candidate !== index && candidate >= 0 && candidate < lookup.table.m.length,
-    )
-    .sort((first, second) => Math.abs(first - index) - Math.abs(second - index))
-    .slice(0, 2)
-    .map((candidate) => getRow(lookup.table, candidate));
-  const rows = [lookup, ...nearestRows].sort((first, second) => first.position - second.position);
+  const { table, rowIndex } = lookup;
+  const visibleIndexes = listVisibleIndexes(lookup);
   return {
     kind: 'table',
     title: LMS_STRINGS.lookup,
     explanation: LMS_STRINGS.lookupExplanation,
-    note: isOnRow ? undefined : LMS_STRINGS.interpolated,
+    note: Number.isInteger(rowIndex) ? undefined : LMS_STRINGS.interpolated,
     cornerLabel: notation.positionLabel,
     columnLabels: ['L', 'M', 'S'],
-    rows: rows.map(({ position, l, m, s }) => ({
-      label: formatTrimmed(position, 2),
-      cells: [
-        formatNumber(l, L_DECIMALS),
-        formatNumber(m, notation.medianDecimals),
-        formatNumber(s, S_DECIMALS),
-      ],
-    })),
-    selectedRowIndex: rows.indexOf(lookup),
+    rows: visibleIndexes.map((index) => {
+      const { l, m, s } = index === rowIndex ? lookup : getRow(table, index);
+      return {
+        label: formatTrimmed(table.start + index * table.interval, 2),
+        cells: [
+          formatNumber(l, L_DECIMALS),
+          formatNumber(m, notation.medianDecimals),
+          formatNumber(s, S_DECIMALS),
+        ],
+      };
+    }),
+    selectedRowIndex: visibleIndexes.indexOf(rowIndex),
   };
 }
 

@@ -2,7 +2,7 @@ import erf from '@stdlib/math-base-special-erf';
 
 import type { LmsTable } from '@/data/curves/curve-tables';
 import { clampValue } from '@/domain/numbers/arithmetic';
-import { removeFloatError, roundTo } from '@/domain/numbers/rounding';
+import { roundTo } from '@/domain/numbers/rounding';
 
 /** The Box-Cox power, the median and the coefficient of variation. No bundled table has l = 0. */
 export interface Lms {
@@ -11,13 +11,12 @@ export interface Lms {
   s: number;
 }
 
-interface LmsRow extends Lms {
+export interface LmsLookup extends Lms {
+  table: LmsTable;
   /** The age or length, in the unit of the table. */
   position: number;
-}
-
-export interface LmsLookup extends LmsRow {
-  table: LmsTable;
+  /** Fractional for a position between two rows, and out of bounds for one beyond the table. */
+  rowIndex: number;
 }
 
 /** The two outermost curves on the side of a measurement that lies beyond ±3. */
@@ -39,38 +38,42 @@ export interface LmsScore {
 
 const INDEX_DECIMALS = 9;
 
-export function getRow(table: LmsTable, index: number): LmsRow {
-  const [l, m, s] = [table.l[index], table.m[index], table.s[index]];
+export function getRow(table: LmsTable, rowIndex: number): Lms {
+  const l = table.l[rowIndex];
+  const m = table.m[rowIndex];
+  const s = table.s[rowIndex];
   if (l === undefined || m === undefined || s === undefined) {
-    throw new RangeError(`index must be an integer under ${table.m.length}, received ${index}`);
+    throw new RangeError(
+      `rowIndex must be an integer under ${table.m.length}, received ${rowIndex}`,
+    );
   }
-  return { position: removeFloatError(table.start + index * table.interval), l, m, s };
+  return { l, m, s };
 }
 
-/** The result is fractional for a position between two rows. */
-export function getRowIndex(table: LmsTable, position: number): number {
-  return roundTo((position - table.start) / table.interval, INDEX_DECIMALS);
-}
-
-export function coversPosition(table: LmsTable, position: number): boolean {
-  const index = getRowIndex(table, position);
-  return index >= 0 && index <= table.m.length - 1;
+/** Returns the index of the first of the two rows that rowIndex is interpolated from. */
+export function getLowerRowIndex(table: LmsTable, rowIndex: number): number {
+  return clampValue(Math.floor(rowIndex), 0, table.m.length - 2);
 }
 
 /** Interpolates linearly between rows. Beyond the table it extends the end segment. */
 export function lookUpLms(table: LmsTable, position: number): LmsLookup {
-  const index = getRowIndex(table, position);
-  const lowerIndex = clampValue(Math.floor(index), 0, table.m.length - 2);
-  const [lower, upper] = [getRow(table, lowerIndex), getRow(table, lowerIndex + 1)];
-  const interpolateColumn = (key: keyof Lms): number =>
-    lower[key] + (upper[key] - lower[key]) * (index - lowerIndex);
+  const rowIndex = roundTo((position - table.start) / table.interval, INDEX_DECIMALS);
+  const lowerIndex = getLowerRowIndex(table, rowIndex);
+  const lower = getRow(table, lowerIndex);
+  const upper = getRow(table, lowerIndex + 1);
+  const fraction = rowIndex - lowerIndex;
   return {
     table,
     position,
-    l: interpolateColumn('l'),
-    m: interpolateColumn('m'),
-    s: interpolateColumn('s'),
+    rowIndex,
+    l: lower.l + (upper.l - lower.l) * fraction,
+    m: lower.m + (upper.m - lower.m) * fraction,
+    s: lower.s + (upper.s - lower.s) * fraction,
   };
+}
+
+export function isWithinTable({ table, rowIndex }: LmsLookup): boolean {
+  return rowIndex >= 0 && rowIndex <= table.m.length - 1;
 }
 
 export function calculateValueAtZScore({ l, m, s }: Lms, zScore: number): number {

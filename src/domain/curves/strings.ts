@@ -5,8 +5,6 @@ import { convertFromCanonical, type Unit } from '@/domain/numbers/units';
 export const Z_SCORE_DECIMALS = 2;
 export const PERCENTILE_DECIMALS = 1;
 
-export const SEX_LABELS = { male: 'Menino', female: 'Menina' };
-
 export function formatZScore(zScore: number): string {
   return formatSignedNumber(zScore, Z_SCORE_DECIMALS);
 }

@@ -10,7 +10,7 @@ import {
   selectAgeRange,
 } from '@/domain/tools/growth/chart';
 import { growthDefinition } from '@/domain/tools/growth/definition';
-import { getMeasurementUnit } from '@/domain/tools/growth/display';
+import { getMeasurementUnit } from '@/domain/tools/growth/inputs';
 import type { ToolViews } from '@/features/tool/tool-views';
 import { SegmentedControl } from '@/ui/segmented-control';
 

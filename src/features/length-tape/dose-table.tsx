@@ -5,7 +5,8 @@ import { View } from 'react-native';
 
 import { findResult } from '@/domain/tool/result';
 import { lengthTapeDefinition } from '@/domain/tools/length-tape/definition';
-import { type Situation, SITUATIONS } from '@/domain/tools/length-tape/situations';
+import { buildRows, type TapePatient } from '@/domain/tools/length-tape/rows';
+import { type Situation, SITUATIONS, TAPE_GROUPS } from '@/domain/tools/length-tape/situations';
 import { ScrollIntoViewContext } from '@/features/tool/form-scroll-view';
 import { useEvaluation, useSessionState } from '@/features/tool/session-context';
 import type { SessionState } from '@/features/tool/tool-session';
@@ -28,21 +29,42 @@ function selectFinalSummary({
   return notices.some(({ action }) => action) ? undefined : summary;
 }
 
+function SituationGroups({
+  situation,
+  patient,
+}: {
+  situation: Situation;
+  patient: TapePatient;
+}): ReactNode {
+  const { t } = useTranslation('tape');
+  const chipLabel = t(`situations.${situation}`);
+  return TAPE_GROUPS.filter((group) => group.situation === situation).map(({ title, itemIds }) => (
+    <Fragment key={title}>
+      {title !== chipLabel && <SectionLabel className="mt-1 px-1">{title}</SectionLabel>}
+      <CardList>
+        {buildRows(itemIds, patient).map((row) => (
+          <DoseRow key={row.label} {...row} />
+        ))}
+      </CardList>
+    </Fragment>
+  ));
+}
+
 /** The doses and equipment of one situation at a time. */
 export function DoseTable(): ReactNode {
   const { t } = useTranslation('tape');
   const { outcome } = useEvaluation(lengthTapeDefinition);
   const [selectedSituation, setSelectedSituation] = useState<Situation>('arrest');
-  const groups = findResult(outcome)?.output;
-  const hasGroups = groups !== undefined;
+  const patient = findResult(outcome)?.output;
+  const hasPatient = patient !== undefined;
   const finalSummary = useSessionState(selectFinalSummary);
   const scrollIntoView = use(ScrollIntoViewContext);
   const viewRef = useRef<View>(null);
 
   // The form fills a small screen, and during an arrest nobody should have to scroll for a dose.
   useEffect(() => {
-    if (hasGroups && finalSummary) scrollIntoView(viewRef.current);
-  }, [hasGroups, finalSummary, scrollIntoView]);
+    if (hasPatient && finalSummary) scrollIntoView(viewRef.current);
+  }, [hasPatient, finalSummary, scrollIntoView]);
 
   return (
     <View ref={viewRef} collapsable={false} className="gap-3">
@@ -57,7 +79,9 @@ export function DoseTable(): ReactNode {
           />
         ))}
       </ChipRow>
-      {!groups && (
+      {patient ? (
+        <SituationGroups situation={selectedSituation} patient={patient} />
+      ) : (
         <Banner
           severity="neutral"
           icon={Ruler}
@@ -65,20 +89,6 @@ export function DoseTable(): ReactNode {
           text={t('empty.message')}
         />
       )}
-      {groups
-        ?.filter(({ situation }) => situation === selectedSituation)
-        .map(({ situation, title, rows }) => (
-          <Fragment key={title}>
-            {title !== t(`situations.${situation}`) && (
-              <SectionLabel className="mt-1 px-1">{title}</SectionLabel>
-            )}
-            <CardList>
-              {rows.map((row) => (
-                <DoseRow key={row.label} {...row} />
-              ))}
-            </CardList>
-          </Fragment>
-        ))}
     </View>
   );
 }

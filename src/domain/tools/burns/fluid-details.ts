@@ -1,5 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameDay } from 'date-fns/isSameDay';
 
 import { formatDayAndMonth, formatTime, MINUTES_PER_HOUR } from '@/domain/dates/date-text';
 import { formatNumber, formatQuantity, formatTrimmed } from '@/domain/numbers/format-number';
@@ -23,8 +23,7 @@ export function addHoursToNow(now: Date, offsetHours: number): Date {
 /** Describes the clock time offsetHours after now. Another day is dated, since the text is saved. */
 export function describeClockTime(now: Date, offsetHours: number): string {
   const moment = addHoursToNow(now, offsetHours);
-  const daySuffix =
-    differenceInCalendarDays(moment, now) === 0 ? '' : ` de ${formatDayAndMonth(moment)}`;
+  const daySuffix = isSameDay(moment, now) ? '' : ` de ${formatDayAndMonth(moment)}`;
   return `${formatTime(moment)}${daySuffix}`;
 }
 
@@ -126,12 +125,17 @@ function buildUrineRow({ ageColumn, mechanism }: Burn, weightKg: number): Detail
 }
 
 export function buildFluidGroup(burn: Burn, plan: FluidPlan, now: Date): DetailGroup {
-  const maintenanceRows = isSmallChild(burn.ageColumn, plan.weightKg)
-    ? [buildMaintenanceRow(plan.weightKg)]
-    : [];
+  const { weightKg } = plan;
   return {
     title: 'Ringer lactato',
-    rows: [...buildScheduleRows(plan, now), ...maintenanceRows, buildUrineRow(burn, plan.weightKg)],
+    // A getter, so that the deferred card formats the rows rather than the key press.
+    get rows() {
+      return [
+        ...buildScheduleRows(plan, now),
+        ...(isSmallChild(burn.ageColumn, weightKg) ? [buildMaintenanceRow(weightKg)] : []),
+        buildUrineRow(burn, weightKg),
+      ];
+    },
     footnote: 'A fórmula é só o ponto de partida: ajuste a vazão a cada hora pela diurese.',
   };
 }

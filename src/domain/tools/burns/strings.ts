@@ -9,14 +9,14 @@ export const PROTOCOL_LABELS = { parkland: 'Parkland', atls: 'ATLS/ABLS' };
 
 const VIEW_SUFFIXES = { front: 'frente', back: 'costas' };
 const SINGLE_VIEW_PART = /Trunk$|Buttock$|^genitalia$/;
-const FRACTION_GLYPHS: Record<number, string> = { 0.25: '¼', 0.5: '½', 0.75: '¾' };
+const FRACTION_LABELS: Record<number, string> = { 0.25: '¼', 0.5: '½', 0.75: '¾', 1: '100%' };
 
 export function describeRegion({ label, partId, view }: BodyRegion): string {
   return SINGLE_VIEW_PART.test(partId) ? label : `${label}, ${VIEW_SUFFIXES[view]}`;
 }
 
 export function describeFraction(fraction: number): string {
-  return FRACTION_GLYPHS[fraction] ?? formatQuantity(fraction * 100, '%', 2);
+  return FRACTION_LABELS[fraction] ?? formatQuantity(fraction * 100, '%', 2);
 }
 
 export function describeMark(mark: RegionMark): string {

@@ -44,7 +44,10 @@ export function calculateAge(values: Partial<GrowthValues>): Age | undefined {
 }
 
 /** Infants grow too fast for whole months: a 58-day-old entered as 1 month scores 1.7 z too high. */
-export function requiresAgeDays(values: Partial<GrowthValues>): boolean {
-  const age = calculateAge(values);
-  return values.ageSource === 'typed' && age !== undefined && age.days < DAYS_PER_YEAR;
+export function requiresAgeDays({ ageSource }: Partial<GrowthValues>, age: Age): boolean {
+  return ageSource === 'typed' && age.days < DAYS_PER_YEAR;
+}
+
+export function lacksAgeDays(values: Partial<GrowthValues>, age: Age): boolean {
+  return requiresAgeDays(values, age) && values.ageDays === undefined;
 }

@@ -1,7 +1,7 @@
 import { WHO_TABLE_LOADERS } from '@/data/curves/curve-tables';
 import { calculateBmi } from '@/domain/anthropometry/body-size';
 import {
-  coversPosition,
+  isWithinTable,
   type LmsLookup,
   type LmsScore,
   lookUpLms,
@@ -30,6 +30,11 @@ export interface Child {
   lengthHeightCm?: number;
   measurementPosition?: 'recumbent' | 'standing';
   headCircumferenceCm?: number;
+}
+
+export interface IndicatorScore {
+  indicator: Indicator;
+  score: LmsScore;
 }
 
 /** A position in one of the WHO tables, which may lie outside it. */
@@ -132,9 +137,7 @@ function scoreInTable(
 ): LmsScore | null {
   if (measurement === undefined) return null;
   const lookup = lookUpWhoLms(sex, location);
-  return coversPosition(lookup.table, lookup.position)
-    ? scoreMeasurement(lookup, measurement)
-    : null;
+  return isWithinTable(lookup) ? scoreMeasurement(lookup, measurement) : null;
 }
 
 export function coversAge(indicator: Indicator, ageDays: number): boolean {
@@ -160,6 +163,14 @@ export function scoreIndicator(indicator: Indicator, child: Child): LmsScore | n
   };
   const location = locateAge(indicator, getScoredAgeDays(indicator, ageDays));
   return scoreInTable(sex, location, measurements[indicator]);
+}
+
+/** Scores every indicator that the age and the measurements of child allow. */
+export function scoreIndicators(child: Child): IndicatorScore[] {
+  return INDICATORS.flatMap((indicator) => {
+    const score = scoreIndicator(indicator, child);
+    return score ? { indicator, score } : [];
+  });
 }
 
 export function isImplausible(indicator: Indicator, zScore: number): boolean {

@@ -2,7 +2,7 @@ import { LENGTH_UNITS } from '@/domain/numbers/units';
 
 import { INDICATORS, scoreIndicator } from './calculation';
 import { buildGrowthChart, buildGrowthPoint, selectAgeRange } from './chart';
-import { getMeasurementUnit } from './display';
+import { getMeasurementUnit } from './inputs';
 
 const BOY = { sex: 'male', weightKg: 12, lengthHeightCm: 88, headCircumferenceCm: 48 };
 const RANGE_EDGE_DAYS = [0, 182, 183, 730, 730.5, 731, 1826, 1826.25, 1856, 3652, 3653, 6970];

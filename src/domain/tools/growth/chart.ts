@@ -25,7 +25,7 @@ import {
   lookUpWhoLms,
   usesRecumbentLength,
 } from './calculation';
-import { getMeasurementUnit } from './display';
+import { getMeasurementUnit } from './inputs';
 import { formatAge, GROWTH_STRINGS, MEASUREMENT_LABELS } from './strings';
 
 export const CURVE_SCALES = ['zScore', 'percentile'] as const;

@@ -15,20 +15,19 @@ import {
   presentValue,
 } from '@/domain/tool/result';
 
-import { calculateAge, requiresAgeDays } from './age';
+import { calculateAge, lacksAgeDays, requiresAgeDays } from './age';
 import { classifyZScore, getBands } from './bands';
 import {
   type Child,
   coversAge,
   type Indicator,
   isImplausible,
-  scoreIndicator,
+  scoreIndicators,
   usesRecumbentLength,
 } from './calculation';
 import { buildGrowthPoint } from './chart';
-import { getMeasurementUnit } from './display';
 import { buildFindings } from './findings';
-import { growthInputs, type GrowthValues } from './inputs';
+import { getMeasurementUnit, growthInputs, type GrowthValues } from './inputs';
 import { buildGrowthSteps } from './steps';
 import { formatAge, GROWTH_GUIDE, GROWTH_STRINGS, INDICATOR_LABELS } from './strings';
 
@@ -44,10 +43,6 @@ function findAgeErrors(values: Partial<GrowthValues>): InvalidOutcome['errors'] 
   return undefined;
 }
 
-function lacksAgeDays(values: Partial<GrowthValues>): boolean {
-  return requiresAgeDays(values) && values.ageDays === undefined;
-}
-
 function checkValues(
   values: Partial<GrowthValues>,
 ): InvalidOutcome | NotApplicableOutcome | undefined {
@@ -56,7 +51,7 @@ function checkValues(
 
   const { indicator } = values;
   const age = calculateAge(values);
-  if (!age || !indicator || lacksAgeDays(values)) return undefined;
+  if (!age || !indicator || lacksAgeDays(values, age)) return undefined;
   if (age.days < 0) {
     return {
       status: 'notApplicable',
@@ -80,14 +75,14 @@ function buildPreview(values: Partial<GrowthValues>): Preview {
   if (age && age.chronologicalDays >= 0)
     captions.measurementDate = formatAge(age.chronologicalDays);
   captions.ageMonths = values.ageYears ? GROWTH_STRINGS.extraMonths : GROWTH_STRINGS.totalMonths;
-  if (!age || requiresAgeDays(values)) captions.ageDays = GROWTH_STRINGS.daysRequired;
+  if (!age || requiresAgeDays(values, age)) captions.ageDays = GROWTH_STRINGS.daysRequired;
   if (age && age.correctionDays > 0 && age.days >= 0) {
     captions.gestationalWeeks = GROWTH_STRINGS.describeCorrectedAge(formatAge(age.days));
   }
   const isCorrectionExpired = values.gestationalWeeks !== undefined && age?.correctionDays === 0;
   return {
     unit: GROWTH_STRINGS.zScoreUnit,
-    summary: lacksAgeDays(values) ? GROWTH_STRINGS.daysMissing : undefined,
+    summary: age && lacksAgeDays(values, age) ? GROWTH_STRINGS.daysMissing : undefined,
     bands: values.indicator && getBands(values.indicator, age?.days ?? 0),
     captions,
     notices: isCorrectionExpired
@@ -107,10 +102,11 @@ function describeScore(indicator: Indicator, score: LmsScore, unit: Unit): strin
 function buildResult(values: GrowthValues, { units }: ToolContext): Outcome<ChartPoint> {
   const { indicator } = values;
   const age = calculateAge(values);
-  if (!age || lacksAgeDays(values)) return { status: 'incomplete', missingKeys: ['ageDays'] };
+  if (!age || lacksAgeDays(values, age)) return { status: 'incomplete', missingKeys: ['ageDays'] };
 
   const child: Child = { ...values, ageDays: age.days };
-  const score = scoreIndicator(indicator, child);
+  const scores = scoreIndicators(child);
+  const score = scores.find((candidate) => candidate.indicator === indicator)?.score;
   // checkValues has accepted the age, so only a length or height can be outside its table.
   if (!score) {
     return {
@@ -133,7 +129,7 @@ function buildResult(values: GrowthValues, { units }: ToolContext): Outcome<Char
       valueText: formatZScore(score.zScore),
       unit: GROWTH_STRINGS.zScoreUnit,
       summary: describeScore(indicator, score, getMeasurementUnit(indicator, units)),
-      ...buildFindings(indicator, child, units),
+      ...buildFindings(indicator, scores, child, units),
       steps: buildGrowthSteps(values, age, child, score),
       output: buildGrowthPoint(indicator, age.days, score, units),
     },

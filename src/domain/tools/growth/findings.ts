@@ -1,4 +1,3 @@
-import type { LmsScore } from '@/domain/curves/lms';
 import { formatMeasurement, formatPercentile, formatZScore } from '@/domain/curves/strings';
 import { formatSignedTrimmed } from '@/domain/numbers/format-number';
 import type { ToolContext } from '@/domain/tool/definition';
@@ -9,24 +8,19 @@ import {
   type Child,
   hasImplausiblePosition,
   type Indicator,
-  INDICATORS,
+  type IndicatorScore,
   isImplausible,
   PLAUSIBLE_Z_SCORES,
-  scoreIndicator,
 } from './calculation';
-import { getMeasurementUnit } from './display';
+import { getMeasurementUnit } from './inputs';
 import { GROWTH_STRINGS, INDICATOR_LABELS } from './strings';
 
-interface IndicatorScore extends LmsScore {
-  indicator: Indicator;
-}
-
 function buildDetailRow(
-  score: IndicatorScore,
+  { indicator, score }: IndicatorScore,
   ageDays: number,
   units: ToolContext['units'],
 ): DetailRow {
-  const { indicator, measurement, zScore, percentile } = score;
+  const { measurement, zScore, percentile } = score;
   const band = classifyZScore(indicator, ageDays, zScore)?.band;
   return {
     label: INDICATOR_LABELS[indicator],
@@ -52,21 +46,18 @@ function buildImplausibleNotice({ indicator }: IndicatorScore): Notice {
   };
 }
 
-/** Scores every other indicator that the measurements of child allow, and flags implausible ones. */
+/** Lists the scores other than that of selectedIndicator, and warns of every implausible one. */
 export function buildFindings(
   selectedIndicator: Indicator,
+  scores: readonly IndicatorScore[],
   child: Child,
   units: ToolContext['units'],
 ): Pick<ToolResult, 'notices' | 'details'> {
-  const scores = INDICATORS.flatMap((indicator) => {
-    const score = scoreIndicator(indicator, child);
-    return score ? [{ ...score, indicator }] : [];
-  });
   const rows = scores
     .filter(({ indicator }) => indicator !== selectedIndicator)
     .map((score) => buildDetailRow(score, child.ageDays, units));
   const notices = scores
-    .filter(({ indicator, zScore }) => isImplausible(indicator, zScore))
+    .filter(({ indicator, score }) => isImplausible(indicator, score.zScore))
     .map(buildImplausibleNotice);
   if (hasImplausiblePosition(child))
     notices.push({ severity: 'warning', text: GROWTH_STRINGS.implausiblePosition });

@@ -5,11 +5,19 @@ import {
   GESTATIONAL_WEEKS_INPUT,
   HEAD_CIRCUMFERENCE_INPUT,
 } from '@/domain/curves/common-inputs';
-import { createFixedUnit, LENGTH_UNITS } from '@/domain/numbers/units';
+import {
+  createFixedUnit,
+  findUnit,
+  LENGTH_UNITS,
+  type Unit,
+  WEIGHT_UNITS,
+} from '@/domain/numbers/units';
 import { WEIGHT_INPUT } from '@/domain/tool/common-inputs';
+import type { ToolContext } from '@/domain/tool/definition';
 import type { Inputs, InputValues } from '@/domain/tool/inputs';
 import { TRUE_ENTRY } from '@/domain/tool/read-input';
 
+import type { Indicator } from './calculation';
 import { INDICATOR_LABELS } from './strings';
 
 const LENGTH_HEIGHT_INDICATORS = ['lengthHeightForAge', 'bmiForAge', 'weightForLengthHeight'];
@@ -126,3 +134,20 @@ export const growthInputs = {
 } as const satisfies Inputs;
 
 export type GrowthValues = InputValues<typeof growthInputs>;
+
+const BMI_UNIT: Unit = { label: 'kg/m²', decimals: 1 };
+
+/** Returns the displayed unit of the measurement of indicator; with no units, the canonical one. */
+export function getMeasurementUnit(indicator: Indicator, units: ToolContext['units'] = {}): Unit {
+  switch (indicator) {
+    case 'weightForAge':
+    case 'weightForLengthHeight':
+      return findUnit(WEIGHT_UNITS, units.weightKg);
+    case 'lengthHeightForAge':
+      return findUnit(LENGTH_UNITS, units.lengthHeightCm);
+    case 'headCircumferenceForAge':
+      return findUnit(LENGTH_UNITS, units.headCircumferenceCm);
+    case 'bmiForAge':
+      return BMI_UNIT;
+  }
+}

@@ -13,8 +13,7 @@ import {
   type Indicator,
   usesReference2007,
 } from './calculation';
-import { getMeasurementUnit } from './display';
-import type { GrowthValues } from './inputs';
+import { getMeasurementUnit, type GrowthValues } from './inputs';
 import { MEASUREMENT_LABELS, STEP_STRINGS } from './strings';
 
 const { symbols } = STEP_STRINGS;

@@ -8,8 +8,8 @@ import type { DetailGroup, Notice, Outcome } from '@/domain/tool/result';
 import { ZONE_CARD_COLORS } from './card-colors';
 import { type DosingWeight, isOutlyingWeight, selectDosingWeight } from './dosing-weight';
 import { lengthTapeInputs } from './inputs';
-import { convertToDetailRow } from './rows';
-import { buildGroups, type TapeGroup } from './situations';
+import { buildRows, convertToDetailRow, type TapePatient } from './rows';
+import { TAPE_GROUPS } from './situations';
 import { buildTapeSteps } from './steps';
 import {
   COLOR_LABELS,
@@ -70,7 +70,17 @@ function buildWeightGroup(zone: Zone, { weightKg, source }: DosingWeight): Detai
   };
 }
 
-function buildResult(values: TapeValues): Outcome<readonly TapeGroup[]> {
+function buildDoseGroups(patient: TapePatient): DetailGroup[] {
+  return TAPE_GROUPS.map(({ title, itemIds }) => ({
+    title,
+    // A getter, so that every dose is formatted on a copy or a save rather than on each key press.
+    get rows() {
+      return buildRows(itemIds, patient).map(convertToDetailRow);
+    },
+  }));
+}
+
+function buildResult(values: TapeValues): Outcome<TapePatient> {
   const zone = findZone(values);
   if (!zone) return { status: 'incomplete', missingKeys: ['lengthCm'] };
   const weight = selectDosingWeight(
@@ -78,7 +88,7 @@ function buildResult(values: TapeValues): Outcome<readonly TapeGroup[]> {
     values.weightKg,
     values.weightConfirmation === 'confirmed',
   );
-  const groups = buildGroups(zone, weight.weightKg);
+  const patient: TapePatient = { zone, weightKg: weight.weightKg };
   return {
     status: 'complete',
     result: {
@@ -90,12 +100,9 @@ function buildResult(values: TapeValues): Outcome<readonly TapeGroup[]> {
       summary: `Doses para ${formatWeight(weight.weightKg)} (${WEIGHT_SOURCE_LABELS[weight.source]})`,
       cardColors: ZONE_CARD_COLORS[zone.color],
       notices: buildWeightNotices(zone, values.weightKg, weight),
-      details: [
-        buildWeightGroup(zone, weight),
-        ...groups.map(({ title, rows }) => ({ title, rows: rows.map(convertToDetailRow) })),
-      ],
+      details: [buildWeightGroup(zone, weight), ...buildDoseGroups(patient)],
       steps: buildTapeSteps(zone, weight),
-      output: groups,
+      output: patient,
     },
   };
 }
@@ -110,7 +117,7 @@ function buildPreview({ lengthCm, color }: Partial<TapeValues>, { units }: ToolC
   };
 }
 
-export const lengthTapeDefinition: ToolDefinition<typeof lengthTapeInputs, readonly TapeGroup[]> = {
+export const lengthTapeDefinition: ToolDefinition<typeof lengthTapeInputs, TapePatient> = {
   formulaVersion: 1,
   resultTitle: RESULT_TITLE,
   inputs: lengthTapeInputs,

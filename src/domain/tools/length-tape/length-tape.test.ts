@@ -91,7 +91,11 @@ describe('measured weight', () => {
 
 describe('rows', () => {
   test('start with adrenaline, amiodarone, defibrillation, fluid and the tube', () => {
-    expect(getTapeResult({ lengthCm: '80' }).output[0].rows.map(({ label }) => label)).toEqual([
+    const { rows } = getTapeResult({ lengthCm: '80' }).details.find(
+      ({ title }) => title === 'Parada',
+    );
+
+    expect(rows.map(({ label }) => label)).toEqual([
       'Adrenalina IV/IO',
       'Amiodarona IV/IO',
       'Desfibrilação',

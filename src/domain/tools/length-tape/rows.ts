@@ -10,6 +10,15 @@ import type { Zone } from './zones';
 /** A dose or a device. For a drug, valueText is the volume and unit names its concentration. */
 export type TapeRow = DetailRow & DoseStrings;
 
+export type TapeItemId = RowDoseId | 'firstShocks' | 'tube' | 'airwayDevices';
+
+export interface TapePatient {
+  /** Selects the equipment. */
+  zone: Zone;
+  /** Drives the doses. */
+  weightKg: number;
+}
+
 const LIMIT_STATUSES = {
   minimum: { label: 'Dose mínima', severity: 'warning' },
   maximum: { label: 'Máximo atingido', severity: 'warning' },
@@ -25,7 +34,7 @@ function formatDepth(zone: Zone): string {
   return appendUnit(formatLimits(TRACHEAL_TUBES[zone.id].depthAtLipCm), 'cm');
 }
 
-export function buildDoseRow(doseId: RowDoseId, weightKg: number): TapeRow {
+function buildDoseRow(doseId: RowDoseId, weightKg: number): TapeRow {
   const { label, note, caution } = DOSE_STRINGS[doseId];
   const { perKgText, doseText, volumeText, concentrationText, appliedLimit } = describeDose(
     doseId,
@@ -44,7 +53,7 @@ export function buildDoseRow(doseId: RowDoseId, weightKg: number): TapeRow {
   };
 }
 
-export function buildFirstShocksRow(weightKg: number): TapeRow {
+function buildFirstShocksRow(weightKg: number): TapeRow {
   const first = describeDose('defibrillationFirst', weightKg);
   const second = describeDose('defibrillationSecond', weightKg);
   return {
@@ -57,7 +66,7 @@ export function buildFirstShocksRow(weightKg: number): TapeRow {
 }
 
 /** Both tube sizes and the depth in one row, for the first rows of an arrest. */
-export function buildTubeSummaryRow(zone: Zone): TapeRow {
+function buildTubeRow(zone: Zone): TapeRow {
   const { cuffedMm, uncuffedMm } = TRACHEAL_TUBES[zone.id];
   return {
     label: 'Tubo com cuff',
@@ -66,7 +75,7 @@ export function buildTubeSummaryRow(zone: Zone): TapeRow {
   };
 }
 
-export function buildAirwayRows(zone: Zone): TapeRow[] {
+function buildAirwayRows(zone: Zone): TapeRow[] {
   const { cuffedMm, cuffedAlternativeMm, uncuffedMm } = TRACHEAL_TUBES[zone.id];
   const { bladeSize, bladeType, laryngealMaskSize } = AIRWAY_DEVICES[zone.id];
   return [
@@ -87,6 +96,26 @@ export function buildAirwayRows(zone: Zone): TapeRow[] {
     { label: `Lâmina ${BLADE_LABELS[bladeType]}`, valueText: `nº ${bladeSize}` },
     { label: 'Máscara laríngea', valueText: `nº ${formatTrimmed(laryngealMaskSize)}` },
   ];
+}
+
+export function buildRows(
+  itemIds: readonly TapeItemId[],
+  { zone, weightKg }: TapePatient,
+): TapeRow[] {
+  return itemIds.flatMap((itemId) => {
+    switch (itemId) {
+      case 'firstShocks':
+        return buildFirstShocksRow(weightKg);
+      case 'tube':
+        return buildTubeRow(zone);
+      case 'airwayDevices':
+        return buildAirwayRows(zone);
+      case 'glucoseNeonate':
+        return zone.color === 'grey' ? buildDoseRow(itemId, weightKg) : [];
+      default:
+        return buildDoseRow(itemId, weightKg);
+    }
+  });
 }
 
 /** Folds the caution and the note into the caption, so that they are copied and saved. */

@@ -1,3 +1,4 @@
+import { roundTo } from '@/domain/numbers/rounding';
 import { BILIRUBIN_UNITS, type Unit } from '@/domain/numbers/units';
 import type { Band } from '@/domain/tool/bands';
 import type { Notice } from '@/domain/tool/result';
@@ -5,6 +6,7 @@ import type { Notice } from '@/domain/tool/result';
 import {
   calculateMargin,
   findTreatmentLevel,
+  getDisplayedValue,
   getThresholds,
   requiresSerumConfirmation,
   type RiskGroup,
@@ -20,8 +22,9 @@ import { BANDS_BY_LEVEL, PHOTOTHERAPY_STRINGS, TREATMENT_STRINGS } from './strin
 export interface Assessment {
   riskGroup: RiskGroup;
   ageHours: number;
-  bilirubinMgDl: number;
   unit: Unit;
+  /** In unit, rounded as it is displayed. */
+  displayedBilirubin: number;
   thresholds: Thresholds;
   level: TreatmentLevel;
   /** The most urgent treatment that is reached, or phototherapy when none is. */
@@ -45,8 +48,8 @@ export function assessBilirubin(
   return {
     riskGroup,
     ageHours,
-    bilirubinMgDl,
     unit,
+    displayedBilirubin: getDisplayedValue(bilirubinMgDl, unit),
     thresholds,
     level,
     comparedTreatment: level === 'belowThreshold' ? 'phototherapy' : level,
@@ -61,6 +64,15 @@ export function assessBilirubin(
       values.method === 'transcutaneous' &&
       (hasHadPhototherapy || requiresSerumConfirmation(bilirubinMgDl, thresholds)),
   };
+}
+
+/** Returns the displayed threshold of treatment, and the displayed bilirubin minus it. */
+export function compareWithThreshold(
+  { displayedBilirubin, thresholds, unit }: Assessment,
+  treatment: Treatment,
+): { threshold: number; difference: number } {
+  const threshold = getDisplayedValue(thresholds[treatment], unit);
+  return { threshold, difference: roundTo(displayedBilirubin - threshold, unit.decimals) };
 }
 
 export function getBand(assessment: Assessment): Band {

@@ -1,5 +1,4 @@
 import type { AxisRange, Chart, CurveFunction } from '@/domain/curves/chart';
-import { formatQuantity } from '@/domain/numbers/format-number';
 import { convertFromCanonical, type Unit } from '@/domain/numbers/units';
 
 import {
@@ -10,7 +9,7 @@ import {
   type Treatment,
   TREATMENTS,
 } from './calculation';
-import { BANDS_BY_LEVEL, PHOTOTHERAPY_STRINGS, TREATMENT_STRINGS } from './strings';
+import { BANDS_BY_LEVEL, formatHours, PHOTOTHERAPY_STRINGS, TREATMENT_STRINGS } from './strings';
 
 const FIVE_DAYS: AxisRange = { min: FIRST_HOUR, max: 120, tickInterval: 24 };
 const TWO_DAYS: AxisRange = { min: FIRST_HOUR, max: 48, tickInterval: 6 };
@@ -21,10 +20,6 @@ export function selectHourRange(ageHours: number | undefined): AxisRange {
   if (ageHours === undefined) return FIVE_DAYS;
   if (ageHours < 24) return TWO_DAYS;
   return ageHours <= 108 ? FIVE_DAYS : FOURTEEN_DAYS;
-}
-
-export function formatHours(ageHours: number): string {
-  return formatQuantity(ageHours, 'h');
 }
 
 export function buildPhototherapyChart(

@@ -5,12 +5,11 @@ import type { InvalidOutcome, NotApplicableOutcome, Notice, Outcome } from '@/do
 
 import { assessBilirubin } from './assessment';
 import { coversAge } from './calculation';
-import { formatHours } from './chart';
 import { FIRST_DAY_HOURS } from './follow-up';
 import { phototherapyInputs, type PhototherapyValues } from './inputs';
 import { combineMoment, getAgeHours, getRiskGroup } from './patient';
 import { BANDS, buildPhototherapyResult } from './result';
-import { PHOTOTHERAPY_GUIDE, PHOTOTHERAPY_STRINGS } from './strings';
+import { formatHours, PHOTOTHERAPY_GUIDE, PHOTOTHERAPY_STRINGS } from './strings';
 
 function findMomentErrors(
   values: Partial<PhototherapyValues>,

@@ -1,16 +1,14 @@
 import type { ChartPoint } from '@/domain/curves/chart';
-import { formatSignedNumber, appendUnit, formatNumber } from '@/domain/numbers/format-number';
-import { roundTo } from '@/domain/numbers/rounding';
+import { appendUnit, formatNumber, formatSignedNumber } from '@/domain/numbers/format-number';
 import type { Unit } from '@/domain/numbers/units';
 import { selectBand } from '@/domain/tool/bands';
 import type { DetailGroup, DetailRow, ToolResult } from '@/domain/tool/result';
 
-import { type Assessment, buildNotices, getBand } from './assessment';
-import { calculateMargin, getDisplayedValue, type Treatment, TREATMENTS } from './calculation';
-import { formatHours } from './chart';
+import { type Assessment, buildNotices, compareWithThreshold, getBand } from './assessment';
+import { type Treatment, TREATMENTS } from './calculation';
 import { buildFollowUp } from './follow-up';
 import { buildPhototherapySteps } from './steps';
-import { BANDS_BY_LEVEL, PHOTOTHERAPY_STRINGS, TREATMENT_STRINGS } from './strings';
+import { BANDS_BY_LEVEL, formatHours, PHOTOTHERAPY_STRINGS, TREATMENT_STRINGS } from './strings';
 
 type Headline = Pick<ToolResult, 'title' | 'value' | 'valueText' | 'unit' | 'summary'>;
 
@@ -27,45 +25,38 @@ function formatBilirubin(displayedValue: number, unit: Unit): string {
   return appendUnit(formatNumber(displayedValue, unit.decimals), unit.label);
 }
 
-function getSide(margin: number): keyof typeof PHOTOTHERAPY_STRINGS.sides {
-  if (margin === 0) return 'at';
-  return margin > 0 ? 'below' : 'above';
+function getSide(difference: number): keyof typeof PHOTOTHERAPY_STRINGS.sides {
+  if (difference === 0) return 'at';
+  return difference < 0 ? 'below' : 'above';
 }
 
 /** The headline is a signed distance: a bare threshold could be read as the baby's bilirubin. */
-function buildHeadline({
-  bilirubinMgDl,
-  thresholds,
-  comparedTreatment,
-  unit,
-  needsSerum,
-}: Assessment): Headline {
-  const margin = calculateMargin(bilirubinMgDl, thresholds[comparedTreatment], unit);
-  const threshold = getDisplayedValue(thresholds[comparedTreatment], unit);
+function buildHeadline(assessment: Assessment): Headline {
+  const { comparedTreatment, unit, needsSerum } = assessment;
+  const { threshold, difference } = compareWithThreshold(assessment, comparedTreatment);
   const { thresholdName } = TREATMENT_STRINGS[comparedTreatment];
   return {
     title: PHOTOTHERAPY_STRINGS.difference,
-    value: roundTo(-margin, unit.decimals),
-    valueText: formatSignedNumber(-margin, unit.decimals),
+    value: difference,
+    valueText: formatSignedNumber(difference, unit.decimals),
     unit: unit.label,
     summary: needsSerum
       ? PHOTOTHERAPY_STRINGS.describeUnconfirmed(formatBilirubin(threshold, unit))
-      : `${PHOTOTHERAPY_STRINGS.sides[getSide(margin)]} ${thresholdName} (${formatNumber(threshold, unit.decimals)})`,
+      : `${PHOTOTHERAPY_STRINGS.sides[getSide(difference)]} ${thresholdName} (${formatNumber(threshold, unit.decimals)})`,
   };
 }
 
-function buildThresholdRow(
-  { bilirubinMgDl, thresholds, unit }: Assessment,
-  treatment: Treatment,
-): DetailRow {
-  const margin = calculateMargin(bilirubinMgDl, thresholds[treatment], unit);
+function buildThresholdRow(assessment: Assessment, treatment: Treatment): DetailRow {
+  const { unit } = assessment;
+  const { threshold, difference } = compareWithThreshold(assessment, treatment);
+  const marginText = formatBilirubin(Math.abs(difference), unit);
   return {
     label: TREATMENT_STRINGS[treatment].name,
     caption:
-      margin === 0
+      difference === 0
         ? PHOTOTHERAPY_STRINGS.atThreshold
-        : PHOTOTHERAPY_STRINGS.describeMargin(formatBilirubin(Math.abs(margin), unit), margin < 0),
-    valueText: formatNumber(getDisplayedValue(thresholds[treatment], unit), unit.decimals),
+        : PHOTOTHERAPY_STRINGS.describeMargin(marginText, difference > 0),
+    valueText: formatNumber(threshold, unit.decimals),
     unit: unit.label,
   };
 }
@@ -84,19 +75,19 @@ function buildDetails(assessment: Assessment): DetailGroup[] {
 }
 
 export function buildPhototherapyResult(assessment: Assessment): ToolResult<ChartPoint> {
-  const { ageHours, bilirubinMgDl, unit } = assessment;
-  const bilirubin = getDisplayedValue(bilirubinMgDl, unit);
+  const { ageHours, displayedBilirubin, unit } = assessment;
+  const ageText = formatHours(ageHours);
   return {
     ...(assessment.hasEncephalopathy ? ENCEPHALOPATHY_HEADLINE : buildHeadline(assessment)),
-    variant: formatHours(ageHours),
+    variant: ageText,
     classification: selectBand(BANDS, getBand(assessment)),
     notices: buildNotices(assessment),
     details: buildDetails(assessment),
     steps: buildPhototherapySteps(assessment),
     output: {
       x: ageHours,
-      y: bilirubin,
-      label: `${formatHours(ageHours)} · ${formatBilirubin(bilirubin, unit)}`,
+      y: displayedBilirubin,
+      label: `${ageText} · ${formatBilirubin(displayedBilirubin, unit)}`,
     },
   };
 }

@@ -1,16 +1,10 @@
 import { formatNumber } from '@/domain/numbers/format-number';
-import { removeFloatError } from '@/domain/numbers/rounding';
 import { convertFromCanonical } from '@/domain/numbers/units';
 import type { FormulaStep, Step, TableStep } from '@/domain/tool/steps';
 import { TOOL_STRINGS } from '@/domain/tool/strings';
 
-import type { Assessment } from './assessment';
-import {
-  coversAge,
-  ESCALATION_MARGIN_MG_DL,
-  getDisplayedValue,
-  getThresholds,
-} from './calculation';
+import { type Assessment, compareWithThreshold } from './assessment';
+import { coversAge, ESCALATION_MARGIN_MG_DL, getThresholds } from './calculation';
 import { describeRiskGroup, PHOTOTHERAPY_STRINGS, TREATMENT_STRINGS } from './strings';
 
 const TABULATED_TREATMENTS = ['phototherapy', 'exchange'] as const;
@@ -26,12 +20,13 @@ function buildLookupStep({ riskGroup, ageHours }: Assessment): TableStep {
     columnLabels: TABULATED_TREATMENTS.map(
       (treatment) => TREATMENT_STRINGS[treatment].abbreviation,
     ),
-    rows: hours.map((hour) => ({
-      label: formatNumber(hour),
-      cells: TABULATED_TREATMENTS.map((treatment) =>
-        formatNumber(getThresholds(riskGroup, hour)[treatment], 1),
-      ),
-    })),
+    rows: hours.map((hour) => {
+      const thresholds = getThresholds(riskGroup, hour);
+      return {
+        label: String(hour),
+        cells: TABULATED_TREATMENTS.map((treatment) => formatNumber(thresholds[treatment], 1)),
+      };
+    }),
     selectedRowIndex: hours.indexOf(ageHours),
   };
 }
@@ -48,7 +43,11 @@ function buildEscalationStep({ thresholds }: Assessment): FormulaStep {
   };
 }
 
-function buildConversionSteps({ thresholds, comparedTreatment, unit }: Assessment): FormulaStep[] {
+function buildThresholdConversionSteps({
+  thresholds,
+  comparedTreatment,
+  unit,
+}: Assessment): FormulaStep[] {
   if (!unit.conversion) return [];
   const thresholdMgDl = thresholds[comparedTreatment];
   return [
@@ -71,28 +70,23 @@ function buildConversionSteps({ thresholds, comparedTreatment, unit }: Assessmen
   ];
 }
 
-function buildDifferenceStep({
-  bilirubinMgDl,
-  thresholds,
-  comparedTreatment,
-  unit,
-}: Assessment): FormulaStep {
-  const bilirubin = getDisplayedValue(bilirubinMgDl, unit);
-  const threshold = getDisplayedValue(thresholds[comparedTreatment], unit);
+function buildDifferenceStep(assessment: Assessment): FormulaStep {
+  const { displayedBilirubin, comparedTreatment, unit } = assessment;
+  const { threshold, difference } = compareWithThreshold(assessment, comparedTreatment);
   return {
     kind: 'formula',
     title: PHOTOTHERAPY_STRINGS.difference,
     explanation: PHOTOTHERAPY_STRINGS.differenceExplanation,
     formula: 'bilirubin - threshold',
     terms: {
-      bilirubin: { symbol: PHOTOTHERAPY_STRINGS.bilirubin, value: bilirubin, isInput: true },
+      bilirubin: {
+        symbol: PHOTOTHERAPY_STRINGS.bilirubin,
+        value: displayedBilirubin,
+        isInput: true,
+      },
       threshold: { symbol: TREATMENT_STRINGS[comparedTreatment].abbreviation, value: threshold },
     },
-    result: {
-      value: removeFloatError(bilirubin - threshold),
-      decimals: unit.decimals,
-      unit: unit.label,
-    },
+    result: { value: difference, decimals: unit.decimals, unit: unit.label },
   };
 }
 
@@ -100,7 +94,7 @@ export function buildPhototherapySteps(assessment: Assessment): Step[] {
   const steps: Step[] = [
     buildLookupStep(assessment),
     buildEscalationStep(assessment),
-    ...buildConversionSteps(assessment),
+    ...buildThresholdConversionSteps(assessment),
     buildDifferenceStep(assessment),
   ];
   if (assessment.hasEncephalopathy) {

@@ -1,3 +1,4 @@
+import { formatQuantity } from '@/domain/numbers/format-number';
 import type { Band } from '@/domain/tool/bands';
 import type { ToolGuide } from '@/domain/tool/definition';
 
@@ -71,6 +72,10 @@ export const BANDS_BY_LEVEL = {
     description: 'Também com sinais de encefalopatia, qualquer que seja a bilirrubina.',
   },
 } satisfies Record<string, Band>;
+
+export function formatHours(ageHours: number): string {
+  return formatQuantity(ageHours, 'h');
+}
 
 export function describeRiskGroup(riskGroup: RiskGroup): string {
   const { gestationalAgeWeeks, hasNeurotoxicityRiskFactor, isRisingDespitePhototherapy } =
