@@ -7,13 +7,8 @@ import { formatTrimmed } from '@/domain/numbers/format-number';
 import { useColors } from '@/ui/theme';
 import { FONT_FAMILIES, type Palette } from '@/ui/tokens';
 
-import {
-  type ChartLayout,
-  LABEL_FONT_SIZE,
-  LABEL_GAP,
-  listSamplePositions,
-  spreadLabels,
-} from './chart-layout';
+import { type ChartLayout, LABEL_FONT_SIZE, LABEL_GAP, spreadLabels } from './chart-layout';
+import type { ChartSamples, Sample } from './chart-samples';
 
 export interface LayerProps {
   chart: Chart;
@@ -76,27 +71,35 @@ export const GridLayer = memo(function GridLayer({ layout }: Pick<LayerProps, 'l
   );
 });
 
-export const CurveLayer = memo(function CurveLayer({ chart, layout }: LayerProps) {
+export const CurveLayer = memo(function CurveLayer({
+  chart,
+  layout,
+  samples,
+}: LayerProps & { samples: ChartSamples }) {
   const colors = useColors();
   const { xScale, yScale } = layout;
-  const positions = listSamplePositions(chart);
-  const [getNormalMin, getNormalMax] = chart.normalRange;
-  const drawNormalRange = area<number>(
-    xScale,
-    (x) => yScale(getNormalMin(x)),
-    (x) => yScale(getNormalMax(x)),
+  const drawNormalRange = area<ChartSamples['normalRange'][number]>(
+    ({ x }) => xScale(x),
+    ({ minY }) => yScale(minY),
+    ({ maxY }) => yScale(maxY),
   );
-  const drawCurve = ({ getValue }: ChartCurve): string =>
-    line<number>(xScale, (x) => yScale(getValue(x)))(positions) ?? '';
+  const drawCurve = line<Sample>(
+    ({ x }) => xScale(x),
+    ({ y }) => yScale(y),
+  );
   const labels = chart.curves.map(({ label, getValue }) => ({
     label,
     y: yScale(getValue(chart.xAxis.max)),
   }));
   return (
     <G>
-      <Path d={drawNormalRange(positions) ?? ''} fill={colors.normal} fillOpacity={0.11} />
-      {chart.curves.map((curve) => (
-        <CurvePath key={curve.label} curve={curve} pathData={drawCurve(curve)} />
+      <Path
+        d={drawNormalRange(samples.normalRange) ?? ''}
+        fill={colors.normal}
+        fillOpacity={0.11}
+      />
+      {samples.curves.map(({ curve, points }) => (
+        <CurvePath key={curve.label} curve={curve} pathData={drawCurve(points) ?? ''} />
       ))}
       {spreadLabels(labels, layout.bottom).map(({ label, y }) => (
         <ChartLabel

@@ -5,7 +5,7 @@ import { clampValue } from '@/domain/numbers/arithmetic';
 import { formatTrimmed } from '@/domain/numbers/format-number';
 import { removeFloatError } from '@/domain/numbers/rounding';
 
-type Extent = readonly [min: number, max: number];
+export type Extent = readonly [min: number, max: number];
 
 /** The plot area and its scales, in points. */
 export interface ChartLayout {
@@ -26,24 +26,6 @@ const CHARACTER_WIDTH = 6.6;
 const LABEL_LINE_HEIGHT = 12;
 const MARGINS = { top: 10, right: 32, bottom: 22 };
 const Y_TICK_COUNT = 6;
-const SEGMENT_COUNT = 96;
-
-/** Lists the positions on the x axis at which the curves are drawn. */
-export function listSamplePositions({ xAxis: { min, max } }: Chart): number[] {
-  return Array.from(
-    { length: SEGMENT_COUNT + 1 },
-    (_, index) => min + ((max - min) * index) / SEGMENT_COUNT,
-  );
-}
-
-/** Returns the lowest and highest values of the curves and of the shaded area. */
-export function measureCurves(chart: Chart): Extent {
-  const curveFunctions = [...chart.normalRange, ...chart.curves.map(({ getValue }) => getValue)];
-  const values = listSamplePositions(chart).flatMap((x) =>
-    curveFunctions.map((getValue) => getValue(x)),
-  );
-  return [Math.min(...values), Math.max(...values)];
-}
 
 /** Widens curveExtent to round numbers that also include pointY, however extreme. */
 export function fitYExtent([min, max]: Extent, pointY = min): Extent {

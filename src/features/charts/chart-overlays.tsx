@@ -6,6 +6,8 @@ import type { ChartCurve, ChartPoint } from '@/domain/curves/chart';
 import { Text } from '@/ui/text';
 
 import { CurvePath, type LayerProps } from './chart-layers';
+import type { ChartLayout } from './chart-layout';
+import type { ChartSamples } from './chart-samples';
 import { formatCurveValue } from './chart-text';
 import { isInCorner, rankCorners } from './label-corners';
 
@@ -23,12 +25,16 @@ function Pill({ text }: { text: string }): ReactNode {
 }
 
 export function PointLabel({
-  chart,
+  samples,
   layout,
   point,
-}: LayerProps & { point: ChartPoint }): ReactNode {
+}: {
+  samples: ChartSamples;
+  layout: ChartLayout;
+  point: ChartPoint;
+}): ReactNode {
   const { left, right, top, bottom } = layout;
-  const corners = useMemo(() => rankCorners(chart, layout), [chart, layout]);
+  const corners = useMemo(() => rankCorners(samples, layout), [samples, layout]);
   const corner = corners.find((candidate) => !isInCorner(candidate, layout, point));
   return (
     <View

@@ -7,8 +7,9 @@ import { G, Svg } from 'react-native-svg';
 import type { Chart, ChartPoint } from '@/domain/curves/chart';
 
 import { CursorLayer, CurveLayer, GridLayer, PointLayer } from './chart-layers';
-import { createLayout, fitYExtent, measureCurves, snapToXAxis } from './chart-layout';
+import { createLayout, fitYExtent, snapToXAxis } from './chart-layout';
 import { PointLabel, Prompt, Readout } from './chart-overlays';
+import { sampleChart } from './chart-samples';
 import { describeChart } from './chart-text';
 
 export interface ChartContent {
@@ -31,8 +32,8 @@ export function ChartPlot({
 }: ChartContent & { width: number; height: number }): ReactNode {
   const { t } = useTranslation('charts');
   const [touchX, setTouchX] = useState<number>();
-  const curveExtent = useMemo(() => measureCurves(chart), [chart]);
-  const [minY, maxY] = fitYExtent(curveExtent, point?.y);
+  const samples = useMemo(() => sampleChart(chart), [chart]);
+  const [minY, maxY] = fitYExtent(samples.yExtent, point?.y);
   const layout = useMemo(
     () => createLayout(chart, [minY, maxY], width, height),
     [chart, minY, maxY, width, height],
@@ -65,14 +66,14 @@ export function ChartPlot({
           <Svg width={width} height={height}>
             <G opacity={prompt ? 0.3 : 1}>
               <GridLayer layout={layout} />
-              <CurveLayer chart={chart} layout={layout} />
+              <CurveLayer chart={chart} layout={layout} samples={samples} />
             </G>
             {point && <PointLayer layout={layout} point={point} />}
             {cursorX !== undefined && <CursorLayer chart={chart} layout={layout} x={cursorX} />}
           </Svg>
           {cursorX !== undefined && <Readout chart={chart} layout={layout} x={cursorX} />}
           {cursorX === undefined && point && (
-            <PointLabel chart={chart} layout={layout} point={point} />
+            <PointLabel samples={samples} layout={layout} point={point} />
           )}
           {prompt ? <Prompt text={prompt} /> : null}
         </View>

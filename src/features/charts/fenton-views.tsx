@@ -10,9 +10,9 @@ import { fentonInputs, getMeasureUnit } from '@/domain/tools/fenton/inputs';
 import type { ToolViews } from '@/features/tool/tool-views';
 import { SegmentedControl } from '@/ui/segmented-control';
 
-import { ChartField } from './chart-field';
 import { ReferenceChart } from './reference-chart';
 import { useChartState } from './use-chart-state';
+import { useScrollToChart } from './use-scroll-to-chart';
 
 const MeasureControl = memo(function MeasureControl({
   measure,
@@ -50,6 +50,7 @@ function FentonChart(): ReactNode {
     () => buildFentonChart(measure, sex ?? 'male', weekRange, unit),
     [measure, sex, weekRange, unit],
   );
+  useScrollToChart();
   return (
     <ReferenceChart
       title={t('fenton.title')}
@@ -63,12 +64,4 @@ function FentonChart(): ReactNode {
   );
 }
 
-function FentonChartField(): ReactNode {
-  return (
-    <ChartField>
-      <FentonChart />
-    </ChartField>
-  );
-}
-
-export const fentonViews: ToolViews = { fields: { chart: FentonChartField } };
+export const fentonViews: ToolViews = { fields: { chart: FentonChart } };

@@ -14,9 +14,9 @@ import { getMeasurementUnit } from '@/domain/tools/growth/inputs';
 import type { ToolViews } from '@/features/tool/tool-views';
 import { SegmentedControl } from '@/ui/segmented-control';
 
-import { ChartField } from './chart-field';
 import { ReferenceChart } from './reference-chart';
 import { useChartState } from './use-chart-state';
+import { useScrollToChart } from './use-scroll-to-chart';
 
 const ScaleControl = memo(function ScaleControl({
   scale,
@@ -56,6 +56,7 @@ function GrowthChart(): ReactNode {
       }),
     [indicator, sex, ageRange, scale, measurementUnit, lengthUnit],
   );
+  useScrollToChart();
   return (
     <ReferenceChart
       title={t(
@@ -71,12 +72,4 @@ function GrowthChart(): ReactNode {
   );
 }
 
-function GrowthChartField(): ReactNode {
-  return (
-    <ChartField>
-      <GrowthChart />
-    </ChartField>
-  );
-}
-
-export const growthViews: ToolViews = { fields: { chart: GrowthChartField } };
+export const growthViews: ToolViews = { fields: { chart: GrowthChart } };

@@ -1,6 +1,5 @@
-import type { Chart, ChartPoint } from '@/domain/curves/chart';
-
-import { type ChartLayout, listSamplePositions } from './chart-layout';
+import type { ChartLayout } from './chart-layout';
+import type { ChartSamples, Sample } from './chart-samples';
 
 interface Corner {
   isLeft: boolean;
@@ -17,11 +16,7 @@ const CORNERS: Corner[] = [
 /** The longest point label at the largest font scale, with a margin, in points. */
 const LABEL_SIZE = { width: 200, height: 46 };
 
-export function isInCorner(
-  { isLeft, isTop }: Corner,
-  layout: ChartLayout,
-  point: Pick<ChartPoint, 'x' | 'y'>,
-): boolean {
+export function isInCorner({ isLeft, isTop }: Corner, layout: ChartLayout, point: Sample): boolean {
   return (
     Math.abs(layout.xScale(point.x) - (isLeft ? layout.left : layout.right)) < LABEL_SIZE.width &&
     Math.abs(layout.yScale(point.y) - (isTop ? layout.top : layout.bottom)) < LABEL_SIZE.height
@@ -29,12 +24,10 @@ export function isInCorner(
 }
 
 /** Orders the corners of the plot by how much of the curves a label there would cover. */
-export function rankCorners(chart: Chart, layout: ChartLayout): Corner[] {
-  const samples = listSamplePositions(chart).flatMap((x) =>
-    chart.curves.map(({ getValue }) => ({ x, y: getValue(x) })),
-  );
+export function rankCorners(samples: ChartSamples, layout: ChartLayout): Corner[] {
+  const points = samples.curves.flatMap((curve) => curve.points);
   return CORNERS.map((corner) => ({
     ...corner,
-    coveredCount: samples.filter((sample) => isInCorner(corner, layout, sample)).length,
+    coveredCount: points.filter((point) => isInCorner(corner, layout, point)).length,
   })).sort((first, second) => first.coveredCount - second.coveredCount);
 }

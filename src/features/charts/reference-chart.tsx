@@ -22,6 +22,7 @@ interface ReferenceChartProps extends ChartContent {
   children?: ReactNode;
 }
 
+/** Equals the card's `px-3.5`. */
 const CARD_PADDING = 14;
 const PLOT_HEIGHTS = { short: 205, regular: 250 };
 

@@ -1,9 +1,9 @@
-import { type ReactNode, useEffect } from 'react';
+import { useEffect } from 'react';
 
 import { useToolSession } from '@/features/tool/session-context';
 
 /** Scrolls to the chart when the keypad closes on a result. A tap on a choice must not scroll. */
-function useScrollToResult(): void {
+export function useScrollToChart(): void {
   const session = useToolSession();
   useEffect(
     () =>
@@ -20,10 +20,4 @@ function useScrollToResult(): void {
       }),
     [session],
   );
-}
-
-/** Hosts a chart among the inputs. */
-export function ChartField({ children }: { children: ReactNode }): ReactNode {
-  useScrollToResult();
-  return children;
 }
