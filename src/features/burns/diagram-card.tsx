@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { loadBodyDrawings } from '@/data/burns/body-tables';
+import { type BodyView, loadBodyDrawings } from '@/data/burns/body-tables';
 import { FIGURE_BY_AGE } from '@/domain/tools/burns/area';
 import { useSessionState } from '@/features/tool/session-context';
 import { Card, Divider } from '@/ui/card';
@@ -15,16 +15,23 @@ import { BrushControl } from './brush-control';
 import { useAgeColumn, useMarkEditor, useMarks } from './mark-editor';
 import { RegionList } from './region-list';
 
-const CARD_PADDING = 8;
+/** The width, in points, that each figure leaves free in its half of the card. */
+const FIGURE_INSET = 16;
 const MAX_FIGURE_WIDTH = 220;
 
-/** The patient's side at the left and right edges of each view. */
-const SIDE_KEYS = {
-  front: ['rightInitial', 'leftInitial'],
-  back: ['leftInitial', 'rightInitial'],
-} as const;
+/** The patient's sides, on either side of the head. The front view mirrors them. */
+function SideInitials({ view }: { view: BodyView }): ReactNode {
+  const { t } = useTranslation('burns');
+  const directionClass = view === 'front' ? 'flex-row-reverse' : 'flex-row';
+  return (
+    <View aria-hidden className={`absolute left-6 right-6 top-9 justify-between ${directionClass}`}>
+      <SectionLabel>{t('leftInitial')}</SectionLabel>
+      <SectionLabel>{t('rightInitial')}</SectionLabel>
+    </View>
+  );
+}
 
-function MarkedFigure({ view }: { view: keyof typeof SIDE_KEYS }): ReactNode {
+function MarkedFigure({ view }: { view: BodyView }): ReactNode {
   const { t } = useTranslation('burns');
   const isEditing = useSessionState(({ activeKey }) => activeKey === 'marks');
   const selectedRegionId = useMarkEditor((editor) => editor.selectedRegionId);
@@ -37,7 +44,7 @@ function MarkedFigure({ view }: { view: keyof typeof SIDE_KEYS }): ReactNode {
       marks={useMarks()}
       selectedRegionId={isEditing ? selectedRegionId : undefined}
       width={Math.min(
-        useWindowDimensions().width / 2 - SCREEN_MARGIN - CARD_PADDING,
+        useWindowDimensions().width / 2 - SCREEN_MARGIN - FIGURE_INSET,
         MAX_FIGURE_WIDTH,
       )}
       onTapRegion={useMarkEditor(({ applyBrush }) => applyBrush)}
@@ -49,23 +56,14 @@ export function DiagramCard(): ReactNode {
   const { t } = useTranslation('burns');
   return (
     <Card>
-      <View
-        className="gap-2 pb-3"
-        style={{ paddingHorizontal: CARD_PADDING, paddingTop: CARD_PADDING }}
-      >
+      <View className="gap-2 p-2 pb-3">
         <BrushControl />
-        <View className="flex-row justify-center">
+        <View className="flex-row justify-around">
           {(['front', 'back'] as const).map((view) => (
-            <View key={view} className="items-center">
-              <View aria-hidden className="absolute left-2 right-2 top-3 flex-row justify-between">
-                {SIDE_KEYS[view].map((sideKey) => (
-                  <Text key={sideKey} size="label" font="strong" color="muted" className="px-2">
-                    {t(sideKey)}
-                  </Text>
-                ))}
-              </View>
+            <View key={view}>
+              <SectionLabel className="text-center">{t(view)}</SectionLabel>
+              <SideInitials view={view} />
               <MarkedFigure view={view} />
-              <SectionLabel>{t(view)}</SectionLabel>
             </View>
           ))}
         </View>

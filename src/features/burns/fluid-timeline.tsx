@@ -9,13 +9,17 @@ import {
   type FluidPlan,
   RESUSCITATION_HOURS,
 } from '@/domain/tools/burns/fluids';
-import { listInfusionPeriods } from '@/domain/tools/burns/timeline';
+import {
+  getPlannedVolumeMl,
+  type InfusionPeriod,
+  listInfusionPeriods,
+} from '@/domain/tools/burns/timeline';
 import { Text } from '@/ui/text';
 
 const MAX_BAR_HEIGHT = 68;
 const MIN_BAR_HEIGHT = 4;
 const MIN_LABELLED_HEIGHT = 18;
-const MIN_LABELLED_HOURS = 5;
+const MIN_LABELLED_HOURS = 5.5;
 /** Keeps a centred axis label inside the card at both ends of the axis. */
 const LABEL_INSET_HOURS = 1.2;
 
@@ -50,6 +54,43 @@ function AxisLabel({
   );
 }
 
+interface PeriodBarProps {
+  period: InfusionPeriod;
+  maxMlPerHour: number;
+  volumeMl: number | undefined;
+}
+
+function PeriodBar({ period, maxMlPerHour, volumeMl }: PeriodBarProps): ReactNode {
+  const { kind, durationHours, mlPerHour } = period;
+  const height = clampValue(
+    (mlPerHour / maxMlPerHour) * MAX_BAR_HEIGHT,
+    MIN_BAR_HEIGHT,
+    MAX_BAR_HEIGHT,
+  );
+  const fitsLabel = durationHours >= MIN_LABELLED_HOURS && height >= MIN_LABELLED_HEIGHT;
+  return (
+    <View className="px-px" style={{ width: `${(durationHours / RESUSCITATION_HOURS) * 100}%` }}>
+      <View
+        className={`items-center justify-center rounded-md ${BAR_CLASSES[kind]}`}
+        style={{ height }}
+      >
+        {volumeMl !== undefined && fitsLabel && (
+          <Text
+            size="label"
+            font="strong"
+            color={kind === 'firstPhase' ? 'onPrimary' : 'text'}
+            numberOfLines={1}
+            // The bar does not grow with the font scale, and a truncated volume could be misread.
+            maxFontSizeMultiplier={1}
+          >
+            {formatQuantity(volumeMl, 'mL')}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
 /** Bars over the first 24 h: width is time and height is rate, so area is volume. */
 export function FluidTimeline({ plan }: { plan: FluidPlan }): ReactNode {
   const { t } = useTranslation('burns');
@@ -65,40 +106,14 @@ export function FluidTimeline({ plan }: { plan: FluidPlan }): ReactNode {
         <AxisLabel hours={plan.timeSinceBurnHours} text={t('timeline.now')} isEmphasized />
       </View>
       <View className="flex-row items-end pt-1.5">
-        {periods.map(({ kind, durationHours, mlPerHour }) => {
-          const height = clampValue(
-            (mlPerHour / maxMlPerHour) * MAX_BAR_HEIGHT,
-            MIN_BAR_HEIGHT,
-            MAX_BAR_HEIGHT,
-          );
-          const hasLabel =
-            kind !== 'elapsed' &&
-            durationHours >= MIN_LABELLED_HOURS &&
-            height >= MIN_LABELLED_HEIGHT;
-          return (
-            <View
-              key={kind}
-              className="px-0.5"
-              style={{ width: `${(durationHours / RESUSCITATION_HOURS) * 100}%` }}
-            >
-              <View
-                className={`items-center justify-center rounded-md ${BAR_CLASSES[kind]}`}
-                style={{ height }}
-              >
-                {hasLabel && (
-                  <Text
-                    size="label"
-                    font="strong"
-                    color={kind === 'firstPhase' ? 'onPrimary' : 'text'}
-                    numberOfLines={1}
-                  >
-                    {formatQuantity(mlPerHour * durationHours, 'mL')}
-                  </Text>
-                )}
-              </View>
-            </View>
-          );
-        })}
+        {periods.map((period) => (
+          <PeriodBar
+            key={period.kind}
+            period={period}
+            maxMlPerHour={maxMlPerHour}
+            volumeMl={getPlannedVolumeMl(period, plan)}
+          />
+        ))}
         <View
           className="absolute bottom-0 top-0 -ml-[0.5px] w-px bg-primary"
           style={{ left: `${(plan.timeSinceBurnHours / RESUSCITATION_HOURS) * 100}%` }}

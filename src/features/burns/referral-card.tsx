@@ -44,7 +44,7 @@ export function ReferralCard({ burn }: { burn: Burn | undefined }): ReactNode {
         <CriterionRow key={criterion.label} {...criterion} />
       ))}
       <Text size="caption" color="muted">
-        {t('referral.source')}
+        {t('referral.footnote')}
       </Text>
     </Card>
   );

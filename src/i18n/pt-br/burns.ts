@@ -5,7 +5,7 @@ export const burns = {
   back: 'Costas',
   rightInitial: 'D',
   leftInitial: 'E',
-  instruction: 'Toque nas regiões queimadas. O 1º grau não conta.',
+  instruction: 'Toque para marcar. O 1º grau não conta.',
   diagramLabel: 'Diagrama: {{view}}. Use a lista de regiões para marcar.',
   regionList: 'Lista de regiões',
   unmarked: 'Sem queimadura',
@@ -21,9 +21,10 @@ export const burns = {
     hours: '{{hours}}\u00A0h',
   },
   referral: {
-    title: 'Encaminhar ao centro de queimados',
+    title: 'Critérios de encaminhamento',
     met: 'Presente',
     possible: 'Verifique',
-    source: 'Ministério da Saúde, 2012. Basta um critério; os não marcados dependem do seu exame.',
+    footnote:
+      'Basta um critério para encaminhar a um centro de queimados (Ministério da Saúde, 2012). Os não marcados dependem do seu exame.',
   },
 } as const;

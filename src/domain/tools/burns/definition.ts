@@ -3,13 +3,13 @@ import { formatQuantity, formatTrimmed } from '@/domain/numbers/format-number';
 import { selectBand } from '@/domain/tool/bands';
 import type { Preview, ToolContext, ToolDefinition } from '@/domain/tool/definition';
 import type { InputValues } from '@/domain/tool/inputs';
-import type { DetailGroup, DetailRow, InvalidOutcome, Notice, Outcome } from '@/domain/tool/result';
+import type { DetailGroup, DetailRow, InvalidOutcome, Outcome } from '@/domain/tool/result';
 
 import { type BurnedArea, calculateBurnedArea, createKnownArea } from './area';
 import { addHoursToNow, buildFluidGroup, describeClockTime } from './fluid-details';
 import { calculateFluidPlan, type FluidPlan, selectCoefficient } from './fluids';
 import { burnsInputs } from './inputs';
-import { buildFluidNotices } from './notices';
+import { buildFluidNotices, MISSING_COEFFICIENT_NOTICE } from './notices';
 import { listReferralCriteria } from './referral';
 import { type Burn, BURN_BANDS, classifyBurn, roundPercent } from './severity';
 import { buildAreaStep, buildFluidSteps } from './steps';
@@ -95,13 +95,8 @@ function buildResult(values: BurnsValues, { now }: ToolContext): Outcome<BurnsOu
   const plan = getFluidPlan(values, area);
   const fluids = plan && { plan, group: buildFluidGroup(burn, plan, now) };
   const areaGroup = buildAreaGroup(values, area, rule, now);
-  const notices: Notice[] = plan ? buildFluidNotices(burn, plan) : [];
-  if (selectCoefficient(values) === null) {
-    notices.push({
-      severity: 'neutral',
-      text: 'O ATLS/ABLS usa 2 mL a partir de 14 anos, 3 mL antes disso e 4 mL na queimadura elétrica. Responda acima para ver o volume.',
-    });
-  }
+  const notices = plan ? buildFluidNotices(burn, plan) : [];
+  if (selectCoefficient(values) === null) notices.push(MISSING_COEFFICIENT_NOTICE);
 
   return {
     status: 'complete',
@@ -140,11 +135,17 @@ function checkValues({
   };
 }
 
-function buildPreview({ timeSinceBurnHours }: Partial<BurnsValues>, { now }: ToolContext): Preview {
-  if (timeSinceBurnHours === undefined) return { unit: '%' };
+function buildPreview(values: Partial<BurnsValues>, { now }: ToolContext): Preview {
+  const { ageColumn, areaSource, marks, timeSinceBurnHours } = values;
+  const lacksOnlyMarks = ageColumn !== undefined && areaSource === 'diagram' && !marks;
   return {
     unit: '%',
-    captions: { timeSinceBurnHours: `Ocorreu às ${describeClockTime(now, -timeSinceBurnHours)}` },
+    // On a short screen, the instruction under the diagram is out of view.
+    summary: lacksOnlyMarks ? 'Marque as regiões. O 1º grau não conta.' : undefined,
+    captions:
+      timeSinceBurnHours === undefined
+        ? undefined
+        : { timeSinceBurnHours: `Ocorreu às ${describeClockTime(now, -timeSinceBurnHours)}` },
   };
 }
 

@@ -11,7 +11,7 @@ import {
   type FluidPlan,
   isSmallChild,
   RESUSCITATION_HOURS,
-  selectUrineTarget,
+  selectUrineTargets,
 } from './fluids';
 import type { Burn } from './severity';
 
@@ -103,18 +103,14 @@ function buildMaintenanceRow(weightKg: number): DetailRow {
   return createRateRow('Soro de manutenção', caption, mlPerDay / RESUSCITATION_HOURS);
 }
 
-function buildUrineRow({ ageColumn, mechanism }: Burn, weightKg: number): DetailRow {
-  const { group, minMlPerKgPerHour, maxMlPerKgPerHour } = selectUrineTarget(
-    ageColumn,
-    weightKg,
-    mechanism,
-  );
-  const targets = [...new Set([minMlPerKgPerHour, maxMlPerKgPerHour])];
-  const adultRange = group === 'electrical' ? '75 a 100' : '30 a 50';
+function buildUrineRow(burn: Burn, weightKg: number): DetailRow {
+  const targets = selectUrineTargets(burn, weightKg);
+  const isElectrical = burn.mechanism === 'electrical';
+  const adultRange = isElectrical ? '75 a 100' : '30 a 50';
   const captionParts = [
     `${targets.map((target) => formatTrimmed(target)).join(' a ')} mL/kg/h`,
-    group === 'electrical' && 'com urina escura, até clarear',
-    ageColumn === 'adult' && `em geral ${adultRange} mL/h`,
+    isElectrical && 'com urina escura, até clarear',
+    burn.ageColumn === 'adult' && `em geral ${adultRange}\u00A0mL/h`,
   ];
   return {
     label: 'Meta de diurese',

@@ -3,7 +3,7 @@ import { clampValue } from '@/domain/numbers/arithmetic';
 import { removeFloatError } from '@/domain/numbers/rounding';
 
 import { isChildColumn } from './area';
-import type { Mechanism } from './severity';
+import type { Burn, Mechanism } from './severity';
 
 export const FIRST_PHASE_HOURS = 8;
 const SECOND_PHASE_HOURS = 16;
@@ -52,12 +52,6 @@ export interface FluidPlan extends Required<FluidParameters> {
   firstPhaseRemainingMl: number;
   firstPhaseRemainingHours: number;
   totalRemainingMl: number;
-}
-
-interface UrineTarget {
-  group: 'adult' | 'child' | 'electrical';
-  minMlPerKgPerHour: number;
-  maxMlPerKgPerHour: number;
 }
 
 /** Returns mL per kg per %TBSA, or null while ATLS still needs the mechanism or the age group. */
@@ -136,14 +130,8 @@ export function calculateMaintenanceMlPerDay(weightKg: number): number {
   return 100 * firstTierKg + 50 * secondTierKg + 20 * thirdTierKg;
 }
 
-export function selectUrineTarget(
-  ageColumn: AgeColumn,
-  weightKg: number,
-  mechanism: Mechanism | undefined,
-): UrineTarget {
-  if (mechanism === 'electrical')
-    return { group: 'electrical', minMlPerKgPerHour: 1, maxMlPerKgPerHour: 1.5 };
-  if (isSmallChild(ageColumn, weightKg))
-    return { group: 'child', minMlPerKgPerHour: 1, maxMlPerKgPerHour: 1 };
-  return { group: 'adult', minMlPerKgPerHour: 0.5, maxMlPerKgPerHour: 0.5 };
+/** Returns one target, or the two limits of a range, in mL per kg per hour. */
+export function selectUrineTargets({ ageColumn, mechanism }: Burn, weightKg: number): number[] {
+  if (mechanism === 'electrical') return [1, 1.5];
+  return isSmallChild(ageColumn, weightKg) ? [1] : [0.5];
 }

@@ -81,7 +81,7 @@ export const burnsInputs = {
     kind: 'choice',
     layout: 'stacked',
     label: 'Idade para o ATLS',
-    hint: 'O coeficiente muda aos 14 anos',
+    hint: 'O coeficiente muda aos 14\u00A0anos',
     isOptional: true,
     visibleWhen: { protocol: ['atls'], ageColumn: ['10'] },
     options: [

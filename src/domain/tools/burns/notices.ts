@@ -25,8 +25,14 @@ const STAGE_WARNINGS: Partial<Record<FluidStage, string>> = {
     'Resta pouco tempo para a 1ª metade, e a vazão mostrada é a nominal. Não compense o atraso de uma vez: ajuste pela diurese.',
   firstPhaseGiven: 'A 1ª metade já foi infundida. Siga ajustando a vazão pela diurese.',
   secondPhase:
-    'As primeiras 8 h já passaram, e a vazão mostrada é a nominal. Não compense um atraso de uma vez: ajuste pela diurese.',
-  expired: 'A fórmula cobre só as primeiras 24 h. Guie a reposição pela diurese e pela clínica.',
+    'As primeiras 8\u00A0h já passaram, e a vazão mostrada é a nominal. Não compense um atraso de uma vez: ajuste pela diurese.',
+  expired:
+    'A fórmula cobre só as primeiras 24\u00A0h. Guie a reposição pela diurese e pela clínica.',
+};
+
+export const MISSING_COEFFICIENT_NOTICE: Notice = {
+  severity: 'neutral',
+  text: 'O ATLS/ABLS usa 2\u00A0mL a partir de 14\u00A0anos, 3\u00A0mL antes disso e 4\u00A0mL na queimadura elétrica. Responda acima para ver o volume.',
 };
 
 export function buildFluidNotices({ ageColumn, area }: Burn, plan: FluidPlan): Notice[] {
@@ -35,7 +41,7 @@ export function buildFluidNotices({ ageColumn, area }: Burn, plan: FluidPlan): N
   if (plan.weightKg < minWeightKg || plan.weightKg > maxWeightKg) {
     notices.push({
       severity: 'warning',
-      text: 'Peso incomum para a faixa etária. Confira os dois.',
+      text: 'Peso incomum para a faixa etária. Confira o peso e a idade.',
     });
   }
 
@@ -48,7 +54,7 @@ export function buildFluidNotices({ ageColumn, area }: Burn, plan: FluidPlan): N
 
   const isTotalGiven = plan.totalRemainingMl === 0 && plan.stage !== 'expired';
   const stageWarning = isTotalGiven
-    ? 'O volume de 24 h já foi infundido. Guie a reposição pela diurese.'
+    ? 'O volume de 24\u00A0h já foi infundido. Guie a reposição pela diurese.'
     : STAGE_WARNINGS[plan.stage];
   if (stageWarning) notices.push({ severity: 'warning', text: stageWarning });
 
@@ -61,7 +67,7 @@ export function buildFluidNotices({ ageColumn, area }: Burn, plan: FluidPlan): N
   ) {
     notices.push({
       severity: 'warning',
-      text: 'A vazão inicial passa de 10 mL/kg/h, o que a diretriz pediátrica alemã (AWMF 2024) desaconselha.',
+      text: 'A vazão inicial passa de 10\u00A0mL/kg/h, o que a diretriz pediátrica alemã (AWMF 2024) desaconselha.',
     });
   }
 

@@ -19,7 +19,7 @@ const MAJOR_BAND: Band = {
   severity: 'critical',
   rangeText: '> 20%',
   description:
-    'Também toda queimadura elétrica e o 3º grau acima de 10%. Até 14 anos, SCQ acima de 10% ou 3º grau acima de 5%.',
+    'Também toda queimadura elétrica e o 3º grau acima de 10%. Até 14\u00A0anos, SCQ acima de 10% ou 3º grau acima de 5%.',
 };
 
 export const BURN_BANDS = [MINOR_BAND, MODERATE_BAND, MAJOR_BAND];

@@ -49,7 +49,7 @@ function buildMaintenanceStep(weightKg: number): FormulaStep {
   return {
     kind: 'formula',
     title: 'Soro de manutenção (Holliday-Segar)',
-    explanation: 'P1 são os primeiros 10 kg; P2, os 10 kg seguintes; P3, o restante.',
+    explanation: 'P1 são os primeiros 10\u00A0kg; P2, os 10\u00A0kg seguintes; P3, o restante.',
     formula: '100 * firstTierKg + 50 * secondTierKg + 20 * thirdTierKg',
     terms: {
       firstTierKg: { symbol: 'P1', value: firstTierKg },

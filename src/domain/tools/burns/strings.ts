@@ -37,15 +37,15 @@ export const BURNS_GUIDE: ToolGuide = {
   whenToUse: [
     'Para medir a superfície corporal queimada (SCQ) de 2º e 3º graus, em qualquer idade.',
     'Para iniciar a reposição volêmica, em geral a partir de 20% no adulto e de 10% na criança.',
-    'Em lesões salpicadas, a palma do paciente, com os dedos, vale cerca de 1%.',
-    'Antes de medir a SCQ, o ABLS indica 125 mL/h até 5 anos, 250 mL/h de 6 a 13 e 500 mL/h a partir de 14.',
+    'Em lesões esparsas, a palma do paciente, com os dedos, vale cerca de 1%.',
+    'Antes de medir a SCQ, o ABLS indica 125\u00A0mL/h até 5\u00A0anos, 250\u00A0mL/h de 6 a 13 e 500\u00A0mL/h a partir de 14.',
   ],
   limitations: [
     'O 1º grau não entra na conta. Incluí-lo superestima o volume.',
-    'Parkland dá o dobro do volume do ATLS/ABLS no adulto. A diretriz de 2024 da American Burn Association começa com 2 mL.',
+    'Parkland dá o dobro do volume do ATLS/ABLS no adulto. A diretriz de 2024 da American Burn Association começa com 2\u00A0mL.',
     'A 11ª edição do ATLS mantém os coeficientes, mas indica só a vazão inicial (volume ÷ 16), ajustada a cada hora.',
     'A regra dos nove usa outros percentuais. Não misture os dois métodos.',
-    'O soro de manutenção e a diurese de 1 mL/kg/h são aplicados a crianças de até 30 kg.',
+    'O soro de manutenção e a diurese de 1\u00A0mL/kg/h são aplicados a crianças de até 30\u00A0kg.',
   ],
   references: [
     'Lund CC, Browder NC. Surg Gynecol Obstet 1944;79:352-8.',

@@ -1,6 +1,6 @@
 import { FIRST_PHASE_HOURS, type FluidPlan, RESUSCITATION_HOURS } from './fluids';
 
-interface InfusionPeriod {
+export interface InfusionPeriod {
   kind: 'elapsed' | 'firstPhase' | 'secondPhase';
   durationHours: number;
   mlPerHour: number;
@@ -28,4 +28,13 @@ export function listInfusionPeriods(plan: FluidPlan): InfusionPeriod[] {
     },
   ];
   return periods.filter(({ durationHours }) => durationHours > 0);
+}
+
+/** Returns undefined for elapsed time, or when a nominal rate would exceed the volume still owed. */
+export function getPlannedVolumeMl(
+  { kind, durationHours, mlPerHour }: InfusionPeriod,
+  plan: FluidPlan,
+): number | undefined {
+  const volumeMl = mlPerHour * durationHours;
+  return kind === 'elapsed' || volumeMl > plan.totalRemainingMl ? undefined : volumeMl;
 }
