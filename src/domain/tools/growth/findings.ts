@@ -1,7 +1,7 @@
 import { formatMeasurement, formatPercentile, formatZScore } from '@/domain/curves/strings';
 import { formatSignedTrimmed } from '@/domain/numbers/format-number';
 import type { ToolContext } from '@/domain/tool/definition';
-import type { DetailRow, Notice, ToolResult } from '@/domain/tool/result';
+import type { DetailGroup, DetailRow, Notice, ToolResult } from '@/domain/tool/result';
 
 import { classifyZScore } from './bands';
 import {
@@ -53,16 +53,18 @@ export function buildFindings(
   child: Child,
   units: ToolContext['units'],
 ): Pick<ToolResult, 'notices' | 'details'> {
-  const rows = scores
-    .filter(({ indicator }) => indicator !== selectedIndicator)
-    .map((score) => buildDetailRow(score, child.ageDays, units));
+  const otherScores = scores.filter(({ indicator }) => indicator !== selectedIndicator);
+  const otherScoresGroup: DetailGroup = {
+    title: GROWTH_STRINGS.otherIndicators,
+    // A getter, so that the deferred card formats the rows rather than the key press.
+    get rows() {
+      return otherScores.map((score) => buildDetailRow(score, child.ageDays, units));
+    },
+  };
   const notices = scores
     .filter(({ indicator, score }) => isImplausible(indicator, score.zScore))
     .map(buildImplausibleNotice);
   if (hasImplausiblePosition(child))
     notices.push({ severity: 'warning', text: GROWTH_STRINGS.implausiblePosition });
-  return {
-    notices,
-    details: rows.length > 0 ? [{ title: GROWTH_STRINGS.otherIndicators, rows }] : [],
-  };
+  return { notices, details: otherScores.length > 0 ? [otherScoresGroup] : [] };
 }
