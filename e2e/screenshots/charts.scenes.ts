@@ -52,10 +52,13 @@ test('charts: growth by dates', async ({ page }) => {
   await captureChart(page, 'growth-13-drag');
 });
 
-test('charts: growth without the days', async ({ page }) => {
+test('charts: growth of an infant', async ({ page }) => {
   await openApp(page, '/tool/growth');
   await fillGrowth(page, 'Menina', { Meses: '1', Peso: '4' });
   await captureScreen(page, 'growth-14-days-required');
+  await fillFields(page, { Dias: '28' });
+  await selectOption(page, 'Percentil');
+  await captureChart(page, 'growth-15-percentiles');
 });
 
 test('charts: Fenton', async ({ page }) => {
@@ -74,6 +77,7 @@ test('charts: Fenton', async ({ page }) => {
 
 test('charts: phototherapy', async ({ page }) => {
   await openApp(page, '/tool/phototherapy');
+  await captureScreen(page, 'phototherapy-0-no-risk-group', getField(page, 'Horas de vida'));
   await selectWellBaby(page, '38 semanas');
   await fillFields(page, { 'Horas de vida': '48', 'Bilirrubina total': '10' });
   await captureChart(page, 'phototherapy-1-below');

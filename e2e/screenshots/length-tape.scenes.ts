@@ -16,11 +16,12 @@ import { captureScreen } from './capture';
 
 test('tape zones', async ({ page }) => {
   await openApp(page, '/tool/length-tape');
-  await selectOption(page, 'Cinza');
-  await captureScreen(page, 'tape-1-grey-question');
-  await selectOption(page, '4 kg');
   for (const [color, label] of Object.entries(COLOR_LABELS)) {
     await selectOption(page, label);
+    if (color === 'grey') {
+      await captureScreen(page, 'tape-1-grey-question');
+      await selectOption(page, '4 kg');
+    }
     await captureScreen(page, `tape-2-${color}`);
   }
 });

@@ -18,7 +18,7 @@ export function formatPercentile(percentile: number): string {
 export const LMS_STRINGS = {
   lookup: 'L, M e S da tabela',
   lookupExplanation: 'M é a mediana, S mede a dispersão e L corrige a assimetria.',
-  interpolated: 'A linha destacada é estimada em linha reta a partir das outras duas.',
+  interpolated: 'A linha destacada é uma estimativa linear a partir das outras duas.',
   zScore: 'Escore z',
   restrictedZScore: 'Escore z restrito',
   restrictedExplanation:

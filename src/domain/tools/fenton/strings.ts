@@ -45,7 +45,7 @@ export const FENTON_STRINGS = {
   weeks: 'semanas',
   days: 'dias',
   approximateAtTerm:
-    'PIG, AIG e GIG descrevem o peso ao nascer. A partir de 37\u00A0semanas, a classificação é aproximada, pois as curvas foram suavizadas para encontrar as da OMS.',
+    'PIG, AIG e GIG descrevem o peso ao nascer. A partir de 37\u00A0semanas, a classificação é aproximada, pois as curvas foram suavizadas para se unirem às da OMS.',
   describeImplausible: (measure: string): string =>
     `${measure}: um escore z além de ±5 é improvável. Confira a medida e a idade gestacional.`,
   describeScore: (zScoreText: string, medianText: string): string =>

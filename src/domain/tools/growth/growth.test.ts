@@ -80,7 +80,7 @@ describe('prematurity', () => {
 
   test('corrects up to 3 years after a birth before 28 weeks', () => {
     expect(scoreBoy({ ...PRETERM, gestationalWeeks: '27', ageMonths: '30' }).variant).toMatch(
-      /^2\sa 3\sm corrig/,
+      /^2a\s3m corrig/,
     );
   });
 });

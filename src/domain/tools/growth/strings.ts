@@ -30,7 +30,8 @@ export function formatAge(ageDays: number): string {
   const years = Math.floor(months / MONTHS_PER_YEAR);
   const extraMonths = Math.floor(months % MONTHS_PER_YEAR);
   if (extraMonths === 0) return formatQuantity(years, 'anos');
-  return `${formatQuantity(years, 'a')} ${formatQuantity(extraMonths, 'm')}`;
+  // With spaces before the units, "3 a 4 m" would read as "3 to 4 months".
+  return `${years}a\u00A0${extraMonths}m`;
 }
 
 const OUT_OF_RANGE = 'Fora da faixa da referência';

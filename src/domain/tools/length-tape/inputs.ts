@@ -20,7 +20,8 @@ export const lengthTapeInputs = {
     cautions: [
       {
         below: ZONES.grey3.minLengthCm,
-        message: 'A fita começa em 46,8 cm: o bebê pode ter menos de 3 kg. Prefira o peso medido.',
+        message:
+          'A fita começa em 46,8\u00A0cm: o bebê pode ter menos de 3\u00A0kg. Prefira o peso medido.',
       },
     ],
   },

@@ -13,7 +13,7 @@ export const SITUATIONS = [
 
 export type Situation = (typeof SITUATIONS)[number];
 
-export interface TapeGroup {
+interface TapeGroup {
   situation: Situation;
   /** The indication of the rows. */
   title: string;

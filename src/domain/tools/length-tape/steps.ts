@@ -82,7 +82,7 @@ export function buildTapeSteps(zone: Zone, weight: DosingWeight): Step[] {
     {
       ...buildDoseFormula('amiodaroneArrestFirst', weight),
       title: 'Dose de amiodarona',
-      explanation: 'Cada droga segue a mesma conta, com seus limites e sua concentração.',
+      explanation: 'Cada medicamento segue a mesma conta, com seus limites e sua concentração.',
     },
     {
       ...buildDoseFormula('defibrillationFirst', weight),

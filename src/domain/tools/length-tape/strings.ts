@@ -37,7 +37,7 @@ export function formatLengthLimits({ minLengthCm }: Zone): string {
 
 export const LENGTH_TAPE_GUIDE: ToolGuide = {
   whenToUse: [
-    'Na emergência, quando não há como pesar uma criança de 46 a 143 cm (cerca de 3 a 36 kg).',
+    'Na emergência, quando não há como pesar uma criança de 46 a 143\u00A0cm (cerca de 3 a 36\u00A0kg).',
     'Meça a criança deitada, do topo da cabeça ao calcanhar.',
     'Se o peso for conhecido, informe-o: ele passa a valer para as doses. Os equipamentos seguem sempre a faixa.',
   ],
@@ -46,7 +46,7 @@ export const LENGTH_TAPE_GUIDE: ToolGuide = {
     'Não vale para a reanimação na sala de parto.',
     'Cada volume vale só para a concentração indicada. Confira a ampola.',
     'Os limites das faixas mudam entre as edições da fita, e a fita impressa arredonda algumas doses.',
-    'As cargas param em 200 J. Não passe da carga de adulto do seu aparelho.',
+    'As cargas param em 200\u00A0J. Não passe da carga de adulto do seu aparelho.',
   ],
   references: [
     'Fita de Broselow: Lubitz DS et al. Ann Emerg Med 1988;17:576-81.',

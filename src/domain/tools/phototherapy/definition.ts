@@ -64,7 +64,11 @@ function buildPreview(values: Partial<PhototherapyValues>, { units }: ToolContex
   return {
     unit: units.bilirubinMgDl,
     summary: hasEncephalopathy ? PHOTOTHERAPY_STRINGS.encephalopathySummary : undefined,
-    captions: hasAge ? { sampleDate: formatHours(ageHours) } : undefined,
+    captions: {
+      // The field accepts a wider range, so that checkValues can explain why there is no threshold.
+      ageHours: PHOTOTHERAPY_STRINGS.coveredHours,
+      ...(hasAge && { sampleDate: formatHours(ageHours) }),
+    },
     notices,
   };
 }

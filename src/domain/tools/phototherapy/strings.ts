@@ -92,6 +92,7 @@ export const PHOTOTHERAPY_STRINGS = {
   threshold: 'Limiar',
   ageAxis: 'Horas de vida',
   hours: 'horas',
+  coveredHours: '1 a 336',
   sampleBeforeBirth: 'A coleta é anterior ao nascimento.',
   futureTime: 'A hora não pode estar no futuro.',
   under35Weeks: 'Não há limiar: as curvas da AAP só valem a partir de 35\u00A0semanas.',
@@ -121,7 +122,7 @@ export const PHOTOTHERAPY_STRINGS = {
   atThreshold: 'Bilirrubina no limiar',
   sides: { below: 'Abaixo do', at: 'No', above: 'Acima do' },
   describeMargin: (marginText: string, isAbove: boolean): string =>
-    `Bilirrubina ${marginText} ${isAbove ? 'acima' : 'abaixo'}`,
+    `A medida está ${marginText} ${isAbove ? 'acima' : 'abaixo'}`,
   describeUnconfirmed: (thresholdText: string): string =>
     `Confirme com a sérica · limiar ${thresholdText}`,
   describeThresholds: (ageText: string): string => `Limiares com ${ageText} (AAP 2022)`,
@@ -137,7 +138,7 @@ export const PHOTOTHERAPY_GUIDE: ToolGuide = {
   limitations: [
     'Antes de 35\u00A0semanas, use o protocolo de prematuros do seu serviço.',
     'A prematuridade já está na curva de cada semana. Sozinha, ela não seleciona as curvas com fator de risco.',
-    'Uma dosagem não mostra a velocidade de subida. Sugerem hemólise 0,3\u00A0mg/dL por hora ou mais no primeiro dia e 0,2 depois.',
+    'Uma dosagem isolada não mostra a velocidade de subida, que sugere hemólise a partir de 0,3\u00A0mg/dL por hora no primeiro dia e de 0,2 depois.',
     'A bilirrubina transcutânea serve para triagem. O tratamento é decidido pela sérica.',
     'A diretriz foi feita para países de muitos recursos. O protocolo do seu serviço pode tratar mais cedo.',
   ],
