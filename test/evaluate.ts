@@ -16,8 +16,12 @@ export function createForm(definition, entries, { units = {}, now = TEST_NOW } =
   };
 }
 
+export function getEvaluation(definition, entries, options?) {
+  return evaluateTool(definition, createForm(definition, entries, options));
+}
+
 export function getOutcome(definition, entries, options?) {
-  return evaluateTool(definition, createForm(definition, entries, options)).outcome;
+  return getEvaluation(definition, entries, options).outcome;
 }
 
 export function getResult(definition, entries, options?) {

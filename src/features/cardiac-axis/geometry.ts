@@ -1,6 +1,6 @@
 import { arc } from 'd3-shape';
 
-import type { AxisRange } from '@/domain/tools/cardiac-axis/calculation';
+import type { AngleRange } from '@/domain/tools/cardiac-axis/calculation';
 
 /** In drawing units, around an origin at the centre of the diagram. */
 export const DIAL_RADIUS = 104;
@@ -18,7 +18,7 @@ export function getPoint(degrees: number, radius: number): { x: number; y: numbe
 }
 
 export function buildSectorPath(
-  [startDegrees, endDegrees]: AxisRange,
+  [startDegrees, endDegrees]: AngleRange,
   innerRadius: number,
   outerRadius: number,
 ): string {

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
 
 import type { Severity } from '@/domain/tool/bands';
-import type { AxisRange } from '@/domain/tools/cardiac-axis/calculation';
-import { formatAxisRange } from '@/domain/tools/cardiac-axis/strings';
+import type { AngleRange } from '@/domain/tools/cardiac-axis/calculation';
+import { formatAngleRange } from '@/domain/tools/cardiac-axis/strings';
 import { useColors } from '@/ui/theme';
 
 import { buildSectorPath, DIAL_RADIUS } from './geometry';
@@ -18,7 +18,7 @@ const HEIGHT = 292;
 const ARROW_PATH = `M0 -2H${DIAL_RADIUS - 18}v-6L${DIAL_RADIUS - 1} 0l-17 8v-6H0z`;
 
 interface HexaxialDiagramProps {
-  range?: AxisRange;
+  range?: AngleRange;
   severity?: Severity;
 }
 
@@ -57,7 +57,7 @@ export function HexaxialDiagram({ range, severity = 'neutral' }: HexaxialDiagram
       accessible
       role="img"
       aria-label={
-        range ? t('axis.diagram', { axis: formatAxisRange(range) }) : t('axis.emptyDiagram')
+        range ? t('axis.diagram', { axis: formatAngleRange(range) }) : t('axis.emptyDiagram')
       }
       className="w-full max-w-[360px] self-center"
       style={{ aspectRatio: WIDTH / HEIGHT }}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G, Text as SvgText } from 'react-native-svg';
 
-import type { AxisRange } from '@/domain/tools/cardiac-axis/calculation';
+import type { AngleRange } from '@/domain/tools/cardiac-axis/calculation';
 import { useColors } from '@/ui/theme';
 import { FONT_FAMILIES, TYPE_SCALE } from '@/ui/tokens';
 
@@ -20,11 +20,13 @@ const SECTORS = [
 ] as const;
 
 /** Names each sector along a radius. */
-export function SectorLabels({ range }: { range: AxisRange | undefined }): ReactNode {
+export function SectorLabels({ range }: { range: AngleRange | undefined }): ReactNode {
   const { t } = useTranslation('formulas');
   const colors = useColors();
   return SECTORS.map(({ name, degrees, alternateDegrees }) => {
-    const isCovered = range?.some((limit) => Math.abs(limit - degrees) < ARROW_CLEARANCE_DEGREES);
+    const isCovered = range?.some(
+      (limitDegrees) => Math.abs(limitDegrees - degrees) < ARROW_CLEARANCE_DEGREES,
+    );
     const labelDegrees = isCovered ? alternateDegrees : degrees;
     const { x, y } = getPoint(labelDegrees, LABEL_RADIUS);
     const uprightDegrees = x < 0 ? labelDegrees + 180 : labelDegrees;

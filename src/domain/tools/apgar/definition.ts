@@ -12,7 +12,7 @@ function formatMinute(minute: string): string {
   return `${minute}º minuto`;
 }
 
-const INPUTS = {
+const inputs = {
   minute: {
     kind: 'choice',
     layout: 'switch',
@@ -84,7 +84,7 @@ function describeNextAssessment(minute: string, totalPoints: number): string {
 
 export const apgarDefinition = defineScore({
   formulaVersion: 1,
-  inputs: INPUTS,
+  inputs,
   bands: [
     { min: 0, label: 'Baixo', severity: 'critical', rangeText: '0 a 3' },
     { min: 4, label: 'Moderadamente alterado', severity: 'warning', rangeText: '4 a 6' },

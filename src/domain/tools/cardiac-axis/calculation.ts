@@ -1,17 +1,17 @@
 export type Polarity = 'positive' | 'isoelectric' | 'negative';
 
 /** Where the axis lies, clockwise from lead I. An exact axis has equal limits. */
-export type AxisRange = readonly [startDegrees: number, endDegrees: number];
+export type AngleRange = readonly [startDegrees: number, endDegrees: number];
 
 /** By the polarity of lead I, then of aVF. */
-const QUADRANT_RANGES: Record<Polarity, Record<Polarity, AxisRange | null>> = {
+const QUADRANT_RANGES: Record<Polarity, Record<Polarity, AngleRange | null>> = {
   positive: { positive: [0, 90], isoelectric: [0, 0], negative: [-90, 0] },
   isoelectric: { positive: [90, 90], isoelectric: null, negative: [-90, -90] },
   negative: { positive: [90, 180], isoelectric: [180, 180], negative: [-180, -90] },
 };
 
 /** Lead II is perpendicular to −30°, so its polarity splits the quadrant from −90° to 0°. */
-const LEAD_II_RANGES: Record<Polarity, AxisRange> = {
+const LEAD_II_RANGES: Record<Polarity, AngleRange> = {
   positive: [-30, 0],
   isoelectric: [-30, -30],
   negative: [-90, -30],
@@ -29,11 +29,11 @@ export function calculateAxis(leadINetMm: number, leadAvfNetMm: number): number 
 }
 
 /** Returns null when both leadI and leadAvf are isoelectric. */
-export function findAxisRange(
+export function findAngleRange(
   leadI: Polarity,
   leadAvf: Polarity,
   leadII: Polarity | undefined,
-): AxisRange | null {
+): AngleRange | null {
   const usesLeadII = leadI === 'positive' && leadAvf === 'negative' && leadII !== undefined;
   return usesLeadII ? LEAD_II_RANGES[leadII] : QUADRANT_RANGES[leadI][leadAvf];
 }

@@ -5,13 +5,13 @@ import type { InputValues } from '@/domain/tool/inputs';
 import type { ToolResult } from '@/domain/tool/result';
 
 import { AXIS_BANDS } from './bands';
-import { type AxisRange, calculateAxis, findAxisRange } from './calculation';
+import { type AngleRange, calculateAxis, findAngleRange } from './calculation';
 import { axisInputs } from './inputs';
 import { buildDegreeSteps, buildQuadrantSteps, buildWrapStep } from './steps';
-import { AXIS_GUIDE, AXIS_STRINGS, formatAxisRange, METHOD_LABELS } from './strings';
+import { AXIS_GUIDE, AXIS_STRINGS, formatAngleRange, METHOD_LABELS } from './strings';
 
 type AxisValues = InputValues<typeof axisInputs>;
-type AxisResult = Omit<ToolResult<AxisRange>, 'title'>;
+type AxisResult = Omit<ToolResult<AngleRange>, 'title'>;
 
 const INDETERMINATE_RESULT: AxisResult = {
   value: null,
@@ -22,10 +22,10 @@ const INDETERMINATE_RESULT: AxisResult = {
   ],
 };
 
-function presentRange(range: AxisRange): Omit<AxisResult, 'value' | 'steps'> {
+function presentRange(range: AngleRange): Omit<AxisResult, 'value' | 'steps'> {
   const [startDegrees, endDegrees] = range;
   return {
-    valueText: formatAxisRange(range),
+    valueText: formatAngleRange(range),
     // No range crosses a band limit, so its midpoint gives the band.
     classification: classifyValue(AXIS_BANDS, (startDegrees + endDegrees) / 2),
     summary: AXIS_STRINGS.normalRange,
@@ -59,7 +59,7 @@ function buildQuadrantResult({
   if (!leadIPolarity || !leadAvfPolarity) {
     throw new TypeError('method "quadrant" requires leadIPolarity and leadAvfPolarity');
   }
-  const range = findAxisRange(leadIPolarity, leadAvfPolarity, leadIIPolarity);
+  const range = findAngleRange(leadIPolarity, leadAvfPolarity, leadIIPolarity);
   if (range === null) return INDETERMINATE_RESULT;
   return {
     ...presentRange(range),
@@ -68,7 +68,7 @@ function buildQuadrantResult({
   };
 }
 
-export const cardiacAxisDefinition: ToolDefinition<typeof axisInputs, AxisRange> = {
+export const cardiacAxisDefinition: ToolDefinition<typeof axisInputs, AngleRange> = {
   formulaVersion: 1,
   resultTitle: AXIS_STRINGS.title,
   inputs: axisInputs,

@@ -1,7 +1,7 @@
 import type { Step } from '@/domain/tool/steps';
 
-import { type AxisRange, type Polarity, scaleAvf } from './calculation';
-import { formatAxisRange } from './strings';
+import { type AngleRange, type Polarity, scaleAvf } from './calculation';
+import { formatAngleRange } from './strings';
 
 const LEAD_I_NOTES: Record<Polarity, string> = {
   positive: 'Positivo: o eixo aponta para a esquerda.',
@@ -15,7 +15,7 @@ const LEAD_AVF_NOTES: Record<Polarity, string> = {
   negative: 'Negativo: o eixo aponta para cima.',
 };
 
-export function buildQuadrantSteps(leadI: Polarity, leadAvf: Polarity, range: AxisRange): Step[] {
+export function buildQuadrantSteps(leadI: Polarity, leadAvf: Polarity, range: AngleRange): Step[] {
   return [
     {
       kind: 'text',
@@ -35,7 +35,7 @@ export function buildQuadrantSteps(leadI: Polarity, leadAvf: Polarity, range: Ax
       title: 'Onde as direções se encontram',
       explanation:
         'Entre 0° e −90°, DII decide: só é negativo além de −30°, no desvio para a esquerda.',
-      note: `Eixo: ${formatAxisRange(range)}.`,
+      note: `Eixo: ${formatAngleRange(range)}.`,
     },
   ];
 }

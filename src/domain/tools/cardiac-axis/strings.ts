@@ -1,7 +1,7 @@
 import { formatSignedTrimmed } from '@/domain/numbers/format-number';
 import type { ToolGuide } from '@/domain/tool/definition';
 
-import type { AxisRange } from './calculation';
+import type { AngleRange } from './calculation';
 
 export const METHOD_LABELS = { degrees: 'Em graus', quadrant: 'Por quadrante' };
 
@@ -17,7 +17,7 @@ export function formatDegrees(degrees: number): string {
   return `${formatSignedTrimmed(degrees, 0)}°`;
 }
 
-export function formatAxisRange([startDegrees, endDegrees]: AxisRange): string {
+export function formatAngleRange([startDegrees, endDegrees]: AngleRange): string {
   if (startDegrees === endDegrees) return formatDegrees(startDegrees);
   return `${formatDegrees(startDegrees)} a ${formatDegrees(endDegrees)}`;
 }

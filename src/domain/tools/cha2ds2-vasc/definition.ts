@@ -13,7 +13,7 @@ import { CHA2DS2_VASC_GUIDE } from './strings';
 
 const SEX_POINTS = { male: 0, female: 1 };
 
-const INPUTS = {
+const inputs = {
   sex: {
     kind: 'choice',
     layout: 'stacked',
@@ -108,7 +108,7 @@ function buildVaStep(totalPoints: number, sexPoints: number): FormulaStep {
 
 export const cha2ds2VascDefinition = defineScore({
   formulaVersion: 1,
-  inputs: INPUTS,
+  inputs,
   bands: createBands(SEX_POINTS.male),
   guide: CHA2DS2_VASC_GUIDE,
   exampleInputs: { sex: 'female', age: 'from65', history: 'hypertension,diabetes' },

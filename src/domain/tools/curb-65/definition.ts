@@ -10,7 +10,7 @@ import {
 
 import { CURB_65_GUIDE } from './strings';
 
-const INPUTS = {
+const inputs = {
   criteria: {
     kind: 'checklist',
     label: 'Critérios',
@@ -59,7 +59,7 @@ const MORTALITY_BY_TOTAL: RiskTable = {
 
 export const curb65Definition = defineScore({
   formulaVersion: 1,
-  inputs: INPUTS,
+  inputs,
   bands: listRiskBands(MORTALITY_BY_BAND),
   guide: CURB_65_GUIDE,
   exampleInputs: { criteria: 'ureaOver50,ageAtLeast65' },

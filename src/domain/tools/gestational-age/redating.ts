@@ -1,12 +1,14 @@
+import { findBand } from '@/domain/tool/bands';
+
 import { calculateAgeDays, type Dating, DAYS_PER_WEEK } from './calculation';
 
-/** ACOG Committee Opinion 700, by menstrual age on the day of the scan. */
+/** ACOG Committee Opinion 700, by menstrual age in days on the day of the scan. */
 export const REDATING_LIMITS = [
-  { minWeeks: 0, rangeText: 'até 8s6d', limitDays: 5 },
-  { minWeeks: 9, rangeText: '9s0d a 15s6d', limitDays: 7 },
-  { minWeeks: 16, rangeText: '16s0d a 21s6d', limitDays: 10 },
-  { minWeeks: 22, rangeText: '22s0d a 27s6d', limitDays: 14 },
-  { minWeeks: 28, rangeText: '28s0d ou mais', limitDays: 21 },
+  { min: 0, rangeText: 'até 8s6d', limitDays: 5 },
+  { min: 9 * DAYS_PER_WEEK, rangeText: '9s0d a 15s6d', limitDays: 7 },
+  { min: 16 * DAYS_PER_WEEK, rangeText: '16s0d a 21s6d', limitDays: 10 },
+  { min: 22 * DAYS_PER_WEEK, rangeText: '22s0d a 27s6d', limitDays: 14 },
+  { min: 28 * DAYS_PER_WEEK, rangeText: '28s0d ou mais', limitDays: 21 },
 ] as const;
 
 export interface DatingComparison {
@@ -23,9 +25,7 @@ export interface DatingComparison {
 export function compareDatings(lmp: Dating, scan: Dating): DatingComparison {
   const menstrualAgeDays = calculateAgeDays(lmp, scan.date);
   const differenceDays = Math.abs(menstrualAgeDays - scan.ageDays);
-  const limit =
-    REDATING_LIMITS.findLast(({ minWeeks }) => menstrualAgeDays >= minWeeks * DAYS_PER_WEEK) ??
-    REDATING_LIMITS[0];
+  const limit = findBand(REDATING_LIMITS, menstrualAgeDays);
   const adopted = differenceDays > limit.limitDays ? scan : lmp;
   return { lmp, scan, menstrualAgeDays, differenceDays, limit, adopted };
 }

@@ -4,10 +4,10 @@ import type { InputValues } from '@/domain/tool/inputs';
 import type { Notice, ToolResult } from '@/domain/tool/result';
 import type { ScoreTally } from '@/domain/tool/score';
 
-import { GLASGOW_INPUTS, NOT_TESTABLE, VARIANT_LABELS } from './inputs';
+import { glasgowInputs, NOT_TESTABLE, VARIANT_LABELS } from './inputs';
 import { GLASGOW_GUIDE } from './strings';
 
-type GlasgowValues = Partial<InputValues<typeof GLASGOW_INPUTS>>;
+type GlasgowValues = Partial<InputValues<typeof glasgowInputs>>;
 
 const BANDS: RangeBand[] = [
   { min: 3, label: 'Grave', severity: 'critical', rangeText: '3 a 8' },
@@ -89,7 +89,7 @@ function describeComponents(tally: ScoreTally, values: GlasgowValues): Partial<T
 
 export const glasgowDefinition = defineScore({
   formulaVersion: 1,
-  inputs: GLASGOW_INPUTS,
+  inputs: glasgowInputs,
   bands: BANDS,
   guide: GLASGOW_GUIDE,
   exampleInputs: {

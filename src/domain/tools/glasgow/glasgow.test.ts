@@ -1,5 +1,4 @@
-import { evaluateTool } from '@/domain/tool/evaluate-tool';
-import { createForm, getOutcome, getResult } from '@test/evaluate';
+import { getEvaluation, getOutcome, getResult } from '@test/evaluate';
 import { getBandAtTotal } from '@test/scores';
 
 import { glasgowDefinition } from './definition';
@@ -26,7 +25,7 @@ test('reports the components beside the total', () => {
 });
 
 test('shows the answered components before there is a total', () => {
-  const { preview } = evaluateTool(glasgowDefinition, createForm(glasgowDefinition, { eye: '4' }));
+  const { preview } = getEvaluation(glasgowDefinition, { eye: '4' });
 
   expect(preview.summary).toBe('O4 · V– · M–');
 });
@@ -84,8 +83,8 @@ test.each([
 ])(
   'with %s unreactive pupils and a mild total, gives %d warning(s)',
   (unreactivePupilCount, expectedCount) => {
-    const form = createForm(glasgowDefinition, { ...ENTRIES, unreactivePupilCount });
+    const { preview } = getEvaluation(glasgowDefinition, { ...ENTRIES, unreactivePupilCount });
 
-    expect(evaluateTool(glasgowDefinition, form).preview.notices).toHaveLength(expectedCount);
+    expect(preview.notices).toHaveLength(expectedCount);
   },
 );

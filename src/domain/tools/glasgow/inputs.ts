@@ -20,7 +20,7 @@ const VERBAL_ITEM = {
 };
 const MOTOR_ITEM = { ...GRADED_ITEM, label: 'Resposta motora' };
 
-export const GLASGOW_INPUTS = {
+export const glasgowInputs = {
   variant: {
     kind: 'choice',
     layout: 'switch',

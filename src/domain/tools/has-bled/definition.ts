@@ -4,7 +4,7 @@ import { createRowsByTotal, describeRisk, type RiskTable } from '@/domain/tool/r
 
 import { HAS_BLED_GUIDE } from './strings';
 
-const INPUTS = {
+const inputs = {
   riskFactors: {
     kind: 'checklist',
     label: 'Fatores de risco',
@@ -58,7 +58,7 @@ const BLEEDING_RISK: RiskTable = {
 
 export const hasBledDefinition = defineScore({
   formulaVersion: 1,
-  inputs: INPUTS,
+  inputs,
   bands: [
     { min: 0, label: 'Baixo risco', severity: 'normal', rangeText: '0 a 1' },
     { min: 2, label: 'Risco moderado', severity: 'warning', rangeText: '2' },

@@ -13,7 +13,7 @@ import { HEART_GUIDE } from './strings';
 
 const MODERATE_RISK_POINTS = 4;
 
-const INPUTS = {
+const inputs = {
   history: {
     ...GRADED_ITEM,
     label: 'História',
@@ -92,7 +92,7 @@ const EVENT_RISK: RiskTable<RiskBand> = {
 
 export const heartDefinition = defineScore({
   formulaVersion: 1,
-  inputs: INPUTS,
+  inputs,
   bands: listRiskBands(EVENT_RISK),
   guide: HEART_GUIDE,
   exampleInputs: { history: '1', ecg: '1', age: '1', riskFactors: '2', troponin: '0' },

@@ -51,7 +51,7 @@ function formatLdl(method: LdlMethod, panel: LipidPanel, unit: Unit): string {
   return ldl === null ? '—' : formatNumber(ldl, unit.decimals);
 }
 
-function offerMethod(method: LdlMethod | undefined): ToolAction | undefined {
+function createMethodAction(method: LdlMethod | undefined): ToolAction | undefined {
   return (
     method && { label: LDL_STRINGS.describeSwitch(METHOD_LABELS[method]), entries: { method } }
   );
@@ -115,7 +115,7 @@ function checkValues(
     reason: validMethod
       ? LDL_STRINGS.describeInvalidMethod(METHOD_LABELS[method], limitText)
       : LDL_STRINGS.describeNoValidMethod(limitText),
-    alternative: offerMethod(validMethod),
+    alternative: createMethodAction(validMethod),
     details: buildDetails(values, null, getResultUnit(context)),
   };
 }
@@ -153,7 +153,7 @@ function buildResult(values: LdlValues, context: ToolContext): Outcome {
     return {
       status: 'notApplicable',
       reason: LDL_STRINGS.describeNonPositive(METHOD_LABELS[method]),
-      alternative: offerMethod(
+      alternative: createMethodAction(
         LDL_METHODS.find((candidate) => getDisplayedLdl(candidate, panel, unit)),
       ),
       details,

@@ -1,6 +1,5 @@
 import { loadFactorTables } from '@/data/ldl/factor-tables';
-import { evaluateTool } from '@/domain/tool/evaluate-tool';
-import { createForm, findDetailRow, getOutcome, getResult } from '@test/evaluate';
+import { findDetailRow, getEvaluation, getOutcome, getResult } from '@test/evaluate';
 
 import { calculateNonHdl, lookUpMartinHopkinsFactor } from './calculation';
 import { ldlDefinition } from './definition';
@@ -171,10 +170,8 @@ describe('disagreement between Friedewald and Martin/Hopkins', () => {
   });
 });
 
-test('questions triglycerides of 12 mmol/L that are typed as mg/dL', () => {
-  const form = createForm(ldlDefinition, createEntries('260/40/12'));
+test('gives a caution for triglycerides of 12 mmol/L typed as mg/dL', () => {
+  const { readings } = getEvaluation(ldlDefinition, createEntries('260/40/12'));
 
-  expect(evaluateTool(ldlDefinition, form).readings.triglyceridesMgDl?.caution).toBe(
-    'Valor incomum. Confira o laudo e a unidade.',
-  );
+  expect(readings.triglyceridesMgDl.caution).toBe('Valor incomum. Confira o laudo e a unidade.');
 });

@@ -14,16 +14,17 @@ import { VARIANT_LABELS } from './strings';
 
 const EQUATIONS: Record<MeldVariant, Pick<FormulaStep, 'formula' | 'explanation'>> = {
   original: {
-    formula: '9.57 * ln(creatinine) + 3.78 * ln(bilirubin) + 11.2 * ln(inr) + 6.43',
+    formula: '9.57 * ln(creatinineMgDl) + 3.78 * ln(bilirubinMgDl) + 11.2 * ln(inr) + 6.43',
   },
   'meld-na': {
-    formula: 'originalPoints + 1.32 * sodiumDeficit - 0.033 * originalPoints * sodiumDeficit',
+    formula:
+      'originalPoints + 1.32 * sodiumDeficitMeqL - 0.033 * originalPoints * sodiumDeficitMeqL',
     explanation:
       'Parte do MELD original, arredondado e limitado a 40. O sódio só conta quando ele passa de 11.',
   },
   'meld-3': {
     formula:
-      'sexPoints + 4.56 * ln(bilirubin) + 0.82 * sodiumDeficit - 0.24 * sodiumDeficit * ln(bilirubin) + 9.09 * ln(inr) + 11.14 * ln(creatinine) + 1.85 * albuminDeficit - 1.83 * albuminDeficit * ln(creatinine) + 6',
+      'sexPoints + 4.56 * ln(bilirubinMgDl) + 0.82 * sodiumDeficitMeqL - 0.24 * sodiumDeficitMeqL * ln(bilirubinMgDl) + 9.09 * ln(inr) + 11.14 * ln(creatinineMgDl) + 1.85 * albuminDeficitGDl - 1.83 * albuminDeficitGDl * ln(creatinineMgDl) + 6',
     explanation: 'S vale 0 em homens adultos e 1,33 em mulheres ou dos 12 aos 17 anos.',
   },
 };
@@ -40,8 +41,8 @@ function buildLimitSteps(variant: MeldVariant, patient: MeldPatient): Step[] {
       kind: 'formula',
       title: 'Bilirrubina de no mínimo 1',
       explanation: 'O piso de 1 evita logaritmos negativos.',
-      formula: 'max(bilirubin, 1)',
-      terms: { bilirubin: { symbol: 'BT', value: patient.bilirubinMgDl, isInput: true } },
+      formula: 'max(bilirubinMgDl, 1)',
+      terms: { bilirubinMgDl: { symbol: 'BT', value: patient.bilirubinMgDl, isInput: true } },
       result: { value: terms.bilirubinMgDl, decimals: 3, unit: 'mg/dL' },
     },
     {
@@ -60,8 +61,8 @@ function buildLimitSteps(variant: MeldVariant, patient: MeldPatient): Step[] {
       : {
           kind: 'formula',
           ...creatinineText,
-          formula: `min(max(creatinine, 1), ${capMgDl})`,
-          terms: { creatinine: { symbol: 'Cr', value: patient.creatinineMgDl, isInput: true } },
+          formula: `min(max(creatinineMgDl, 1), ${capMgDl})`,
+          terms: { creatinineMgDl: { symbol: 'Cr', value: patient.creatinineMgDl, isInput: true } },
           result: { value: terms.creatinineMgDl, decimals: 3, unit: 'mg/dL' },
         },
   ];
@@ -70,8 +71,8 @@ function buildLimitSteps(variant: MeldVariant, patient: MeldPatient): Step[] {
       kind: 'formula',
       title: 'Déficit de sódio (N)',
       explanation: 'O sódio é limitado à faixa de 125 a 137\u00A0mEq/L.',
-      formula: '137 - min(max(sodium, 125), 137)',
-      terms: { sodium: { symbol: 'Na', value: patient.sodiumMeqL, isInput: true } },
+      formula: '137 - min(max(sodiumMeqL, 125), 137)',
+      terms: { sodiumMeqL: { symbol: 'Na', value: patient.sodiumMeqL, isInput: true } },
       result: { value: terms.sodiumDeficitMeqL, decimals: 3 },
     });
   }
@@ -80,8 +81,8 @@ function buildLimitSteps(variant: MeldVariant, patient: MeldPatient): Step[] {
       kind: 'formula',
       title: 'Déficit de albumina (A)',
       explanation: 'A albumina é limitada à faixa de 1,5 a 3,5\u00A0g/dL.',
-      formula: '3.5 - min(max(albumin, 1.5), 3.5)',
-      terms: { albumin: { symbol: 'Alb', value: patient.albuminGDl, isInput: true } },
+      formula: '3.5 - min(max(albuminGDl, 1.5), 3.5)',
+      terms: { albuminGDl: { symbol: 'Alb', value: patient.albuminGDl, isInput: true } },
       result: { value: terms.albuminDeficitGDl, decimals: 3 },
     });
   }
@@ -103,11 +104,11 @@ function buildEquationStep(variant: MeldVariant, patient: MeldPatient): Step {
     explanation,
     formula,
     terms: {
-      bilirubin: { symbol: 'BT', value: terms.bilirubinMgDl, isInput: true },
+      bilirubinMgDl: { symbol: 'BT', value: terms.bilirubinMgDl, isInput: true },
       inr: { symbol: 'INR', value: terms.inr, isInput: true },
-      creatinine: { symbol: 'Cr', value: terms.creatinineMgDl, isInput: true },
-      sodiumDeficit: { symbol: 'N', value: terms.sodiumDeficitMeqL },
-      albuminDeficit: { symbol: 'A', value: terms.albuminDeficitGDl },
+      creatinineMgDl: { symbol: 'Cr', value: terms.creatinineMgDl, isInput: true },
+      sodiumDeficitMeqL: { symbol: 'N', value: terms.sodiumDeficitMeqL },
+      albuminDeficitGDl: { symbol: 'A', value: terms.albuminDeficitGDl },
       sexPoints: { symbol: 'S', value: terms.sexPoints },
       originalPoints: { symbol: 'MELD', value: originalPoints },
     },

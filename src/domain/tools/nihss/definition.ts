@@ -3,10 +3,10 @@ import { defineScore } from '@/domain/tool/define-score';
 import type { InputValues } from '@/domain/tool/inputs';
 import type { Notice } from '@/domain/tool/result';
 
-import { NIHSS_INPUTS, NOT_TESTABLE_VALUE } from './inputs';
+import { nihssInputs, NOT_TESTABLE_VALUE } from './inputs';
 import { NIHSS_GUIDE } from './strings';
 
-type NihssValues = InputValues<typeof NIHSS_INPUTS>;
+type NihssValues = InputValues<typeof nihssInputs>;
 
 const BANDS: RangeBand[] = [
   { min: 0, label: 'Sem déficit mensurável', severity: 'normal', rangeText: '0' },
@@ -42,7 +42,7 @@ function summarizeExamination(totalPoints: number, values: NihssValues): string 
 
 export const nihssDefinition = defineScore({
   formulaVersion: 1,
-  inputs: NIHSS_INPUTS,
+  inputs: nihssInputs,
   bands: BANDS,
   guide: NIHSS_GUIDE,
   exampleInputs: {

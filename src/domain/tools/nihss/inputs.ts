@@ -27,7 +27,7 @@ const LEG_ITEM = {
   options: LIMB_OPTIONS,
 };
 
-export const NIHSS_INPUTS = {
+export const nihssInputs = {
   consciousness: {
     ...GRADED_ITEM,
     label: '1a. Nível de consciência',

@@ -95,10 +95,10 @@ export function buildPressureSteps(patient: PhoenixPatient, score: PhoenixScore)
       kind: 'formula',
       title: 'Pressão arterial média (PAM)',
       explanation: 'Estimada só quando não há PAM medida.',
-      formula: 'diastolic + (systolic - diastolic) / 3',
+      formula: 'diastolicMmHg + (systolicMmHg - diastolicMmHg) / 3',
       terms: {
-        systolic: { symbol: 'PAS', value: systolicMmHg, isInput: true },
-        diastolic: { symbol: 'PAD', value: diastolicMmHg, isInput: true },
+        systolicMmHg: { symbol: 'PAS', value: systolicMmHg, isInput: true },
+        diastolicMmHg: { symbol: 'PAD', value: diastolicMmHg, isInput: true },
       },
       result: { value: score.meanArterialMmHg, decimals: 1, unit: 'mmHg' },
     },

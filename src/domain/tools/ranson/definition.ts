@@ -4,7 +4,7 @@ import type { ToolResult } from '@/domain/tool/result';
 import { describeRisk, type RiskTable } from '@/domain/tool/risk-table';
 import { classifyPoints, type ScoreTally } from '@/domain/tool/score';
 
-import { RANSON_INPUTS, VARIANT_LABELS } from './inputs';
+import { ransonInputs, VARIANT_LABELS } from './inputs';
 import { RANSON_GUIDE } from './strings';
 
 const SEVERE_BAND: RangeBand = {
@@ -65,7 +65,7 @@ function describePartialScore(tally: ScoreTally): Partial<ToolResult> {
 
 export const ransonDefinition = defineScore({
   formulaVersion: 1,
-  inputs: RANSON_INPUTS,
+  inputs: ransonInputs,
   bands: BANDS,
   guide: RANSON_GUIDE,
   exampleInputs: {

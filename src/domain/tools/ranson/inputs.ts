@@ -24,7 +24,7 @@ const HEMATOCRIT_FALL = {
 const CALCIUM = { value: 'calcium', label: 'Cálcio < 8 mg/dL', hint: '2 mmol/L', points: 1 };
 const FLUID_BALANCE_HINT = 'Balanço hídrico acumulado';
 
-export const RANSON_INPUTS = {
+export const ransonInputs = {
   variant: {
     kind: 'choice',
     layout: 'switch',

@@ -30,9 +30,9 @@ export function buildImmatureStep(values: RodwellValues, immaturePercent: number
 
 export function buildIndexSteps(sample: RodwellSample, score: RodwellScore): Step[] {
   const terms = {
-    leukocytes: { symbol: 'leucócitos', value: sample.leukocytesPerMm3, isInput: true },
-    mature: { symbol: 'M', value: sample.segmentedPercent, isInput: true },
-    immature: { symbol: 'I', value: sample.immaturePercent },
+    leukocytesPerMm3: { symbol: 'leucócitos', value: sample.leukocytesPerMm3, isInput: true },
+    maturePercent: { symbol: 'M', value: sample.segmentedPercent, isInput: true },
+    immaturePercent: { symbol: 'I', value: sample.immaturePercent },
   };
 
   function buildRatioStep(title: string, formula: string, value: number | null): Step {
@@ -50,19 +50,23 @@ export function buildIndexSteps(sample: RodwellSample, score: RodwellScore): Ste
       kind: 'formula',
       title: 'Neutrófilos totais',
       explanation: 'M é a porcentagem de maduros, os segmentados.',
-      formula: 'leukocytes * ((immature + mature) / 100)',
+      formula: 'leukocytesPerMm3 * ((immaturePercent + maturePercent) / 100)',
       terms,
       result: { value: score.neutrophilsPerMm3, decimals: 2, unit: CELL_COUNT_UNIT },
     },
     {
       kind: 'formula',
       title: 'Neutrófilos imaturos',
-      formula: 'leukocytes * (immature / 100)',
+      formula: 'leukocytesPerMm3 * (immaturePercent / 100)',
       terms,
       result: { value: score.immaturePerMm3, decimals: 2, unit: CELL_COUNT_UNIT },
     },
-    buildRatioStep('Relação I/T', 'immature / (immature + mature)', score.immatureToTotal),
-    buildRatioStep('Relação I/M', 'immature / mature', score.immatureToMature),
+    buildRatioStep(
+      'Relação I/T',
+      'immaturePercent / (immaturePercent + maturePercent)',
+      score.immatureToTotal,
+    ),
+    buildRatioStep('Relação I/M', 'immaturePercent / maturePercent', score.immatureToMature),
   ];
 }
 

@@ -73,10 +73,10 @@ function buildCombinedStep({ inattention, hyperactivity, combined }: SnapScore):
     kind: 'formula',
     title: 'Média combinada',
     explanation: 'Reúne as somas de desatenção (D) e de hiperatividade (H).',
-    formula: `(inattention + hyperactivity) / ${ITEM_RANGES.combined.itemCount}`,
+    formula: `(inattentionPoints + hyperactivityPoints) / ${ITEM_RANGES.combined.itemCount}`,
     terms: {
-      inattention: { symbol: 'D', value: inattention.sumPoints },
-      hyperactivity: { symbol: 'H', value: hyperactivity.sumPoints },
+      inattentionPoints: { symbol: 'D', value: inattention.sumPoints },
+      hyperactivityPoints: { symbol: 'H', value: hyperactivity.sumPoints },
     },
     result: { value: combined.meanPoints, decimals: 2 },
   };

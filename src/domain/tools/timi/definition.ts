@@ -3,7 +3,7 @@ import type { RangeBand } from '@/domain/tool/bands';
 import { defineScore } from '@/domain/tool/define-score';
 import { createRowsByTotal, describeRisk, type RiskTable } from '@/domain/tool/risk-table';
 
-import { TIMI_INPUTS, VARIANT_LABELS } from './inputs';
+import { timiInputs, VARIANT_LABELS } from './inputs';
 import { TIMI_GUIDE } from './strings';
 
 const RISK_TABLES = {
@@ -62,7 +62,7 @@ const STEMI_BANDS = RISK_TABLES.stemi.rows.map(({ rateText, ...range }): RangeBa
 
 export const timiDefinition = defineScore({
   formulaVersion: 1,
-  inputs: TIMI_INPUTS,
+  inputs: timiInputs,
   bands: NSTEMI_BANDS,
   guide: TIMI_GUIDE,
   exampleInputs: {

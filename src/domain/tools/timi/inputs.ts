@@ -2,7 +2,7 @@ import type { Inputs } from '@/domain/tool/inputs';
 
 export const VARIANT_LABELS = { nstemi: 'Sem supra de ST', stemi: 'Com supra de ST' };
 
-export const TIMI_INPUTS = {
+export const timiInputs = {
   variant: {
     kind: 'choice',
     layout: 'switch',

@@ -61,7 +61,7 @@ describe('with ST elevation', () => {
   test.each([
     ['from65', 2],
     ['from75', 3],
-  ])('scores %s as %d', (entry, expectedPoints) => {
+  ])('scores the age group %s as %d', (entry, expectedPoints) => {
     expect(
       getResult(timiDefinition, { variant: 'stemi', stemiCriteria: 'none', stemiAge: entry }).value,
     ).toBe(expectedPoints);

@@ -11,7 +11,7 @@ import { WELLS_DVT_GUIDE } from './strings';
 
 const MAX_UNLIKELY_POINTS = 1;
 
-const INPUTS = {
+const inputs = {
   criteria: {
     kind: 'checklist',
     label: 'Critérios',
@@ -90,7 +90,7 @@ const PREVALENCE: RiskTable<RiskBand> = {
 
 export const wellsDvtDefinition = defineScore({
   formulaVersion: 1,
-  inputs: INPUTS,
+  inputs,
   bands: listRiskBands(PREVALENCE),
   guide: WELLS_DVT_GUIDE,
   exampleInputs: { criteria: 'bedriddenOrMajorSurgery,calfSwelling,pittingEdema' },

@@ -11,7 +11,7 @@ import { WELLS_PE_GUIDE } from './strings';
 
 const MAX_UNLIKELY_POINTS = 4;
 
-const INPUTS = {
+const inputs = {
   criteria: {
     kind: 'checklist',
     label: 'Critérios',
@@ -83,7 +83,7 @@ const TWO_LEVEL_PREVALENCE: RiskTable = {
 
 export const wellsPeDefinition = defineScore({
   formulaVersion: 1,
-  inputs: INPUTS,
+  inputs,
   bands: listRiskBands(THREE_LEVEL_PREVALENCE),
   guide: WELLS_PE_GUIDE,
   exampleInputs: { criteria: 'peMostLikely,heartRateOver100' },

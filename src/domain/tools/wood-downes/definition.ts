@@ -3,10 +3,10 @@ import { defineScore } from '@/domain/tool/define-score';
 import type { InputValues } from '@/domain/tool/inputs';
 import type { Notice } from '@/domain/tool/result';
 
-import { VARIANT_LABELS, WOOD_DOWNES_INPUTS } from './inputs';
+import { VARIANT_LABELS, woodDownesInputs } from './inputs';
 import { WOOD_DOWNES_GUIDE } from './strings';
 
-type WoodDownesValues = Partial<InputValues<typeof WOOD_DOWNES_INPUTS>>;
+type WoodDownesValues = Partial<InputValues<typeof woodDownesInputs>>;
 
 /** Respiratory failure also needs a PaCO2 that the score does not take, so this limit is no band. */
 const RESPIRATORY_FAILURE_POINTS = 7;
@@ -82,7 +82,7 @@ function summarizeScore(totalPoints: number, values: WoodDownesValues): string {
 
 export const woodDownesDefinition = defineScore({
   formulaVersion: 1,
-  inputs: WOOD_DOWNES_INPUTS,
+  inputs: woodDownesInputs,
   bands: ORIGINAL_BANDS,
   guide: WOOD_DOWNES_GUIDE,
   exampleInputs: {

@@ -6,7 +6,7 @@ export const VARIANT_LABELS = { original: 'Asma (original)', ferres: 'Bronquioli
 const ORIGINAL_ITEM = { ...GRADED_ITEM, visibleWhen: { variant: ['original'] } };
 const FERRES_ITEM = { ...GRADED_ITEM, visibleWhen: { variant: ['ferres'] } };
 
-export const WOOD_DOWNES_INPUTS = {
+export const woodDownesInputs = {
   variant: {
     kind: 'choice',
     layout: 'switch',

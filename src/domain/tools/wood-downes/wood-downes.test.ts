@@ -1,14 +1,10 @@
-import { evaluateTool } from '@/domain/tool/evaluate-tool';
-import { createForm } from '@test/evaluate';
+import { getEvaluation } from '@test/evaluate';
 import { getBandAtTotal, getResultAtTotal } from '@test/scores';
 
 import { woodDownesDefinition } from './definition';
 
-const NO_ALARM_ENTRIES = { airEntry: '0', cyanosis: '0' };
-
 function listNotices(entries) {
-  return evaluateTool(woodDownesDefinition, createForm(woodDownesDefinition, entries)).preview
-    .notices;
+  return getEvaluation(woodDownesDefinition, entries).preview.notices;
 }
 
 test.each([
@@ -20,20 +16,21 @@ test.each([
   expect(getBandAtTotal(woodDownesDefinition, totalPoints)).toBe(expectedBand);
 });
 
+test.each([0, 3])('classifies a Ferrés total of %d with no alarm sign as Leve', (totalPoints) => {
+  const entries = { variant: 'ferres', airEntry: '0', cyanosis: '0' };
+
+  expect(getBandAtTotal(woodDownesDefinition, totalPoints, entries)).toBe('Leve');
+});
+
 test.each([
-  [0, 'Leve'],
-  [3, 'Leve'],
   [4, 'Moderada'],
   [7, 'Moderada'],
   [8, 'Grave'],
   [14, 'Grave'],
 ])('classifies a Ferrés total of %d as %s', (totalPoints, expectedBand) => {
-  expect(
-    getBandAtTotal(woodDownesDefinition, totalPoints, {
-      variant: 'ferres',
-      ...(totalPoints <= 3 && NO_ALARM_ENTRIES),
-    }),
-  ).toBe(expectedBand);
+  expect(getBandAtTotal(woodDownesDefinition, totalPoints, { variant: 'ferres' })).toBe(
+    expectedBand,
+  );
 });
 
 test.each([
