@@ -8,11 +8,12 @@ import { evaluateTool } from '@/domain/tool/evaluate-tool';
 import { createExampleForm } from '@/domain/tool/form';
 import { countExtraDecimals, formatTerm } from '@/domain/tool/format-terms';
 import { parseFormula } from '@/domain/tool/formula';
+import { listWarnings } from '@/domain/tool/notices';
 import { formatReport } from '@/domain/tool/report';
 import { createSnapshot, restoreForm } from '@/domain/tool/saved-calculation';
 import { typesetFormula } from '@/domain/tool/typeset-formula';
 import { createFormArbitrary } from '@test/arbitrary-form';
-import { createForm, getOutcome } from '@test/evaluate';
+import { createForm, getEvaluation, getOutcome } from '@test/evaluate';
 import { loadTools } from '@test/load-tools';
 
 const SAMPLING = { seed: 20270108, numRuns: 400 };
@@ -52,6 +53,10 @@ describe.each(loadTools(require))('$id', (tool) => {
 
   test('has no result or band on an empty form', () => {
     expect(getOutcome(definition, {}).status).toBe('incomplete');
+  });
+
+  test('has no warning on an empty form', () => {
+    expect(listWarnings(getEvaluation(definition, {}))).toEqual([]);
   });
 
   test('completes enough random forms for the properties below to be meaningful', () => {

@@ -67,6 +67,8 @@ function buildResult(values: InputValues<SnapInputs>): Outcome<SnapOutput> {
       unit: SNAP_STRINGS.resultUnit,
       classification: selectBand(BANDS, findScreeningBand(score)),
       summary: positiveLabels.join(' · ') || SNAP_STRINGS.noPositiveSubscale,
+      // A warning, unlike a neutral notice, is also copied and saved with the result.
+      notices: [{ severity: 'warning', text: SNAP_STRINGS.disclaimer }],
       details: [countGroup, { title: SNAP_STRINGS.meanTitle, rows: meanRows }],
       steps: buildSnapSteps(values.rater, itemPoints, score),
       output: { countGroup, meanRows },
@@ -83,10 +85,6 @@ export const snapDefinition: ToolDefinition<SnapInputs, SnapOutput> = {
   exampleInputs: Object.fromEntries(
     EXAMPLE_POINTS.map((points, index) => [getItemKey(index + 1), String(points)]),
   ),
-  buildPreview: () => ({
-    summary: SNAP_STRINGS.shortDisclaimer,
-    // A warning, unlike a neutral notice, is also copied and saved with the result.
-    notices: [{ severity: 'warning', text: SNAP_STRINGS.disclaimer }],
-  }),
+  buildPreview: () => ({ summary: SNAP_STRINGS.shortDisclaimer }),
   buildResult,
 };

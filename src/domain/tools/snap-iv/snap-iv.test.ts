@@ -1,4 +1,4 @@
-import { getOutcome, getResult } from '@test/evaluate';
+import { getEvaluation, getOutcome, getResult } from '@test/evaluate';
 
 import { calculateSnap } from './calculation';
 import { snapDefinition } from './definition';
@@ -93,6 +93,16 @@ test('names the positive subscales', () => {
   expect(getResult(snapDefinition, createEntries(13, '2222222222')).summary).toBe(
     'Hiperatividade · Oposição',
   );
+});
+
+test('states on an empty form that it gives no diagnosis', () => {
+  expect(getEvaluation(snapDefinition, {}).preview.summary).toBe('Não estabelece diagnóstico');
+});
+
+test('warns with the result that it gives no diagnosis', () => {
+  expect(getResult(snapDefinition, createEntries(1, '')).notices).toEqual([
+    { severity: 'warning', text: 'Instrumento de triagem; não estabelece diagnóstico.' },
+  ]);
 });
 
 test('names the rater', () => {
