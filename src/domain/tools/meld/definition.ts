@@ -1,7 +1,8 @@
-import { findBand, type RangeBand } from '@/domain/tool/bands';
+import type { RangeBand } from '@/domain/tool/bands';
 import type { ToolDefinition } from '@/domain/tool/definition';
 import type { InputValues } from '@/domain/tool/inputs';
 import { type Outcome, presentValue } from '@/domain/tool/result';
+import { getRateText, listRiskBands } from '@/domain/tool/risk-table';
 import { TOOL_STRINGS } from '@/domain/tool/strings';
 
 import {
@@ -12,56 +13,14 @@ import {
   type MeldVariant,
 } from './calculation';
 import { meldInputs } from './inputs';
+import { MORTALITY } from './mortality';
 import { buildMeldSteps } from './steps';
-import { MELD_GUIDE, MELD_STRINGS, VARIANT_LABELS } from './strings';
+import { MELD_GUIDE, NOT_PRIORITY_TEXT, VARIANT_LABELS } from './strings';
 
-const { describeMortality } = MELD_STRINGS;
 const RESULT_UNIT = TOOL_STRINGS.describeMaximum(String(MAX_MELD_POINTS));
 
-/** Wiesner, 2003. */
-const ORIGINAL_BANDS: readonly RangeBand[] = [
-  {
-    min: 6,
-    label: 'Baixo risco',
-    severity: 'normal',
-    rangeText: '6 a 9',
-    description: describeMortality('1,9%'),
-  },
-  {
-    min: 10,
-    label: 'Risco moderado',
-    severity: 'warning',
-    rangeText: '10 a 19',
-    description: describeMortality('6,0%'),
-  },
-  {
-    min: 20,
-    label: 'Alto risco',
-    severity: 'critical',
-    rangeText: '20 a 29',
-    description: describeMortality('19,6%'),
-  },
-  {
-    min: 30,
-    label: 'Risco muito alto',
-    severity: 'critical',
-    rangeText: '30 a 39',
-    description: describeMortality('52,6%'),
-  },
-  {
-    min: 40,
-    label: 'Risco extremo',
-    severity: 'critical',
-    rangeText: '40',
-    description: describeMortality('71,3%'),
-  },
-];
-
-/** The mortality figures were measured for the original score only. */
 function getBands(variant: MeldVariant | undefined): readonly RangeBand[] {
-  return variant === 'original'
-    ? ORIGINAL_BANDS
-    : ORIGINAL_BANDS.map((band) => ({ ...band, description: undefined }));
+  return variant === 'original' ? listRiskBands(MORTALITY) : MORTALITY.rows;
 }
 
 /** Each variant asks for every input of the variants that precede it. */
@@ -92,9 +51,9 @@ function buildResult({
       unit: RESULT_UNIT,
       summary:
         variant === 'original'
-          ? findBand(ORIGINAL_BANDS, totalPoints).description
+          ? `${MORTALITY.event}: ${getRateText(MORTALITY, totalPoints)}`
           : describeEarlierVariants(variant, patient),
-      notices: [{ severity: 'neutral', text: MELD_STRINGS.notPriority }],
+      notices: [{ severity: 'neutral', text: NOT_PRIORITY_TEXT }],
       steps: buildMeldSteps(variant, patient),
     },
   };
@@ -104,7 +63,7 @@ export const meldDefinition: ToolDefinition<typeof meldInputs> = {
   formulaVersion: 1,
   resultTitle: TOOL_STRINGS.total,
   inputs: meldInputs,
-  bands: ORIGINAL_BANDS,
+  bands: getBands('original'),
   guide: MELD_GUIDE,
   exampleInputs: {
     bilirubinMgDl: '2,8',

@@ -151,6 +151,6 @@ test.each([
   expect(getMeld({ inr })).toMatchObject({
     value,
     classification: { band: { label } },
-    summary: `Mortalidade de ${mortalityText} em 3 meses`,
+    summary: `Óbito em 3 meses: ${mortalityText}`,
   });
 });

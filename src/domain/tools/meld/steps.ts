@@ -20,7 +20,7 @@ const EQUATIONS: Record<MeldVariant, Pick<FormulaStep, 'formula' | 'explanation'
     formula:
       'originalPoints + 1.32 * sodiumDeficitMeqL - 0.033 * originalPoints * sodiumDeficitMeqL',
     explanation:
-      'Parte do MELD original, arredondado e limitado a 40. O sódio só conta quando ele passa de 11.',
+      'Parte do MELD original, arredondado e limitado a 40. O sódio só conta com MELD acima de 11.',
   },
   'meld-3': {
     formula:

@@ -1,19 +1,18 @@
 import type { ToolGuide } from '@/domain/tool/definition';
 
+import { MORTALITY } from './mortality';
+
 export const VARIANT_LABELS = {
   original: 'MELD original',
   'meld-na': 'MELD-Na',
   'meld-3': 'MELD 3.0',
 };
 
-export const MELD_STRINGS = {
-  notPriority: 'Estima a gravidade. Não informa a posição na lista de transplante.',
-  describeMortality: (percentText: string): string => `Mortalidade de ${percentText} em 3 meses`,
-};
+export const NOT_PRIORITY_TEXT =
+  'O MELD estima a gravidade. Não informa a posição na lista de transplante.';
 
 export const MELD_GUIDE: ToolGuide = {
-  interpretation:
-    'A mortalidade vem de adultos na lista de transplante dos EUA (Wiesner, 2003) e só vale para o MELD original. Nas outras versões, as faixas servem apenas de orientação.',
+  interpretation: `As taxas de óbito só valem para o MELD original; nas outras versões, as faixas servem apenas de orientação. Coorte: ${MORTALITY.cohort}.`,
   whenToUse: [
     'Para estimar a gravidade da doença hepática crônica, a partir dos 12 anos.',
     'O MELD-Na acrescenta a hiponatremia. O MELD 3.0 acrescenta também a albumina e o sexo.',
