@@ -1,4 +1,4 @@
-import { getOutcome, getResult } from '@test/evaluate';
+import { getEvaluation, getOutcome, getResult } from '@test/evaluate';
 
 import { bmiDefinition } from './definition';
 
@@ -56,6 +56,10 @@ test.each([{}, { weightKg: '12', heightCm: '86' }])(
     });
   },
 );
+
+test('lists no adult bands for a child', () => {
+  expect(getEvaluation(bmiDefinition, { ageGroup: 'child' }).preview.bands).toEqual([]);
+});
 
 test('names metres as the cause of a height of 1,70', () => {
   expect(getOutcome(bmiDefinition, { ...ADULT, heightCm: '1,70' }).errors.heightCm).toContain(

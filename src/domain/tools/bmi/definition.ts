@@ -101,9 +101,9 @@ export const bmiDefinition: ToolDefinition<typeof inputs> = {
   bands: BMI_REFERENCES.adult.bands,
   guide: BMI_GUIDE,
   exampleInputs: { ageGroup: 'adult', weightKg: '78', heightCm: '172' },
-  buildPreview: ({ ageGroup }) => ({
+  buildPreview: ({ ageGroup = 'adult' }) => ({
     unit: BMI_UNIT,
-    bands: ageGroup === 'elderly' ? BMI_REFERENCES.elderly.bands : undefined,
+    bands: ageGroup === 'child' ? [] : BMI_REFERENCES[ageGroup].bands,
   }),
   buildResult,
 };
