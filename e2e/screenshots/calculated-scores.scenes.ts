@@ -72,7 +72,7 @@ test('SNAP-IV answers', async ({ page }) => {
   await captureScreen(page, 'snap-1-partial');
   await rateItems(page, 12, '211212111001200');
   await rateItems(page, 5, '2');
-  await captureScreen(page, 'snap-2-complete');
+  await captureFromText(page, 'snap-2-complete', 'Contagem de sintomas');
   await captureFromText(page, 'snap-3-means', 'Médias e limites');
   await getButton(page, 'Como é calculado').click();
   await captureFromText(page, 'snap-4-limits', 'Limites das médias');

@@ -41,7 +41,7 @@ test('formulas: gestational age', async ({ page }) => {
   await captureScreen(page, 'formulas-gestation-3-post-term', timelineHeading);
   await selectOption(page, 'DUM e USG');
   await fillFields(page, {
-    'USG em': '20/05/2025',
+    'Data do USG': '20/05/2025',
     'Semanas no USG': '8',
     'Dias no USG': '3',
   });

@@ -15,7 +15,7 @@ export const RENAL_INPUTS = {
     max: 120,
     isInteger: true,
     belowMinHint: 'A equação só vale para adultos.',
-    cautions: [{ above: 100, message: 'Idade incomum, em que a estimativa é menos exata.' }],
+    cautions: [{ above: 100, message: 'Nesta idade, a estimativa é menos exata.' }],
   },
   creatinineMgDl: CREATININE_INPUT,
 } as const satisfies Inputs;

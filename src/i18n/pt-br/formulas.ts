@@ -4,7 +4,7 @@ export const formulas = {
     emptyDiagram: 'Diagrama hexaxial, sem eixo marcado',
     diagram: 'Diagrama hexaxial. Eixo: {{axis}}',
     caption:
-      'Cada derivação aparece no seu polo positivo. Quanto mais perto do eixo, mais alto o QRS.',
+      'Cada derivação aparece no seu polo positivo. Quanto mais perto do eixo, mais positivo o QRS.',
     sectors: { normal: 'Normal', left: 'Esquerda', right: 'Direita', extreme: 'Extremo' },
     leads: { i: 'DI', ii: 'DII', iii: 'DIII', avr: 'aVR', avl: 'aVL', avf: 'aVF' },
   },

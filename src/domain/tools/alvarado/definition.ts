@@ -26,7 +26,12 @@ export const alvaradoDefinition = defineScore({
         },
         { value: 'elevatedTemperature', label: 'Temperatura ≥\u00A037,3\u00A0°C', points: 1 },
         { value: 'leukocytosis', label: 'Leucócitos >\u00A010.000/mm³', points: 2 },
-        { value: 'leftShift', label: 'Neutrófilos > 75%', hint: 'Desvio à esquerda', points: 1 },
+        {
+          value: 'leftShift',
+          label: 'Neutrófilos >\u00A075%',
+          hint: 'Desvio à esquerda',
+          points: 1,
+        },
       ],
     },
   },

@@ -25,7 +25,7 @@ test.each([
 test('corrects for albumin and keeps the uncorrected gap beside it', () => {
   expect(getGap({ albuminGDl: '2' })).toMatchObject({
     valueText: '15',
-    variant: 'Corrigido, Figge',
+    variant: 'Corrigido pela albumina',
     summary: 'Sem correção: 10\u00A0mEq/L',
   });
 });

@@ -68,7 +68,7 @@ function buildGapStep(electrolytes: Electrolytes): Step {
 function buildCorrectionStep(gapMeqL: number, albuminGDl: number): Step {
   return {
     kind: 'formula',
-    title: 'Correção pela albumina',
+    title: 'Correção pela albumina (Figge)',
     explanation: 'Cada 1\u00A0g/dL de albumina abaixo de 4 reduz o gap em 2,5\u00A0mEq/L.',
     formula: 'gapMeqL + 2.5 * (4 - albuminGDl)',
     terms: {

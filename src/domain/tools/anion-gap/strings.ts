@@ -2,7 +2,7 @@ import type { ToolGuide } from '@/domain/tool/definition';
 
 export const ANION_GAP_STRINGS = {
   title: 'Ânion gap',
-  corrected: 'Corrigido, Figge',
+  corrected: 'Corrigido pela albumina',
   uncorrected: 'Sem correção',
   checkReference: 'Confira a referência do laboratório',
   negativeGap:

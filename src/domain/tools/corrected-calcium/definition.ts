@@ -8,6 +8,7 @@ import type { Preview, ToolContext, ToolDefinition } from '@/domain/tool/definit
 import type { Inputs, InputValues } from '@/domain/tool/inputs';
 import { type Outcome, presentValue } from '@/domain/tool/result';
 import type { Step } from '@/domain/tool/steps';
+import { TOOL_STRINGS } from '@/domain/tool/strings';
 
 import { correctCalcium } from './calculation';
 import { CORRECTED_CALCIUM_GUIDE } from './strings';
@@ -67,7 +68,7 @@ function buildSteps(
     correctionStep,
     {
       kind: 'formula',
-      title: `${RESULT_TITLE} em ${unit.label}`,
+      title: TOOL_STRINGS.describeConversion(RESULT_TITLE, unit.label),
       formula: `correctedMgDl * ${unit.conversion.factor}`,
       terms: { correctedMgDl: { symbol: 'mg/dL', value: correctedMgDl } },
       result: {

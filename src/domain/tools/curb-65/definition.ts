@@ -23,7 +23,7 @@ const inputs = {
       },
       {
         value: 'ureaOver50',
-        label: 'Ureia > 50 mg/dL',
+        label: 'Ureia >\u00A050\u00A0mg/dL',
         hint: 'Ou 8,3\u00A0mmol/L. No estudo original, pontua acima de 42\u00A0mg/dL (7\u00A0mmol/L).',
         points: 1,
       },
@@ -33,7 +33,7 @@ const inputs = {
         points: 1,
       },
       { value: 'hypotension', label: 'PAS <\u00A090 ou PAD ≤\u00A060\u00A0mmHg', points: 1 },
-      { value: 'ageAtLeast65', label: 'Idade ≥ 65 anos', points: 1 },
+      { value: 'ageAtLeast65', label: 'Idade ≥\u00A065\u00A0anos', points: 1 },
     ],
   },
 } as const satisfies Inputs;

@@ -25,8 +25,7 @@ export const gestationInputs = {
   scanDate: {
     kind: 'date',
     heading: 'Primeiro ultrassom',
-    label: 'USG em',
-    shortLabel: 'Data do USG',
+    label: 'Data do USG',
     visibleWhen: WITH_SCAN,
   },
   scanWeeks: {

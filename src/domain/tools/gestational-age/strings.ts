@@ -14,7 +14,7 @@ export const GESTATION_STRINGS = {
   describeEarlyReference: (startText: string): string =>
     `A data é anterior ao início da gestação, em ${startText}.`,
   describeExcessiveAge: (referenceText: string, dueText: string): string =>
-    `A DPP é ${dueText}, e em ${referenceText} seriam mais de 45 semanas. Confira as datas ou mude a data do cálculo.`,
+    `A DPP é ${dueText}, e em ${referenceText} seriam mais de 45\u00A0semanas. Confira as datas.`,
   describeDates: (referenceText: string, dueText: string): string =>
     `DPP ${dueText} · IG em ${referenceText}`,
 };

@@ -12,7 +12,7 @@ const inputs = {
       {
         value: 'uncontrolledHypertension',
         label: 'Hipertensão não controlada',
-        hint: 'PAS > 160 mmHg',
+        hint: 'PAS >\u00A0160\u00A0mmHg',
         points: 1,
       },
       {
@@ -40,7 +40,7 @@ const inputs = {
         hint: 'Menos de 60% do tempo na faixa terapêutica',
         points: 1,
       },
-      { value: 'ageOver65', label: 'Idade > 65 anos', points: 1 },
+      { value: 'ageOver65', label: 'Idade >\u00A065\u00A0anos', points: 1 },
       { value: 'antiplateletOrNsaid', label: 'Antiplaquetário ou AINE', points: 1 },
       { value: 'alcohol', label: 'Álcool', hint: '8 ou mais doses por semana', points: 1 },
     ],

@@ -17,7 +17,7 @@ const inputs = {
   history: {
     ...GRADED_ITEM,
     label: 'História',
-    hint: 'Quanto sugere síndrome coronariana',
+    hint: 'Suspeita de síndrome coronariana',
     options: [
       createLevel(0, 'Pouco suspeita'),
       createLevel(1, 'Moderadamente suspeita'),

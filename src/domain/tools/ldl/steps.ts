@@ -2,6 +2,7 @@ import { clampValue } from '@/domain/numbers/arithmetic';
 import { formatNumber } from '@/domain/numbers/format-number';
 import { convertFromCanonical, type Unit } from '@/domain/numbers/units';
 import type { FormulaStep, Step, TableStep } from '@/domain/tool/steps';
+import { TOOL_STRINGS } from '@/domain/tool/strings';
 
 import {
   calculateNonHdl,
@@ -103,7 +104,7 @@ export function buildLdlSteps(
   if (unit.conversion) {
     steps.push({
       kind: 'formula',
-      title: `LDL em ${unit.label}`,
+      title: TOOL_STRINGS.describeConversion('LDL', unit.label),
       formula: `ldlMgDl / ${unit.conversion.factor}`,
       terms,
       result: {

@@ -20,7 +20,7 @@ export const LDL_STRINGS = {
   describeInvalidMethod: (method: string, limit: string): string =>
     `${method} é inválida com triglicérides de ${limit} ou mais.`,
   describeNoValidMethod: (limit: string): string =>
-    `Toda equação é inválida com triglicérides acima de ${limit}. Use o não-HDL ou a dosagem direta.`,
+    `Nenhum método vale com TG\u00A0>\u00A0${limit}. Use o não-HDL ou a dosagem direta.`,
   describeNonPositive: (method: string): string =>
     `${method} não dá um LDL positivo com estes valores. Prefira a dosagem direta.`,
   describeBandDisagreement: (friedewaldBand: string, martinHopkinsBand: string): string =>
@@ -35,11 +35,11 @@ export const LDL_GUIDE: ToolGuide = {
   whenToUse: [
     'Para estimar o LDL de adultos a partir do perfil lipídico, sem dosagem direta.',
     'Para comparar o LDL e o não-HDL com a meta da categoria de risco.',
-    'A diretriz da SBC de 2025 recomenda Martin/Hopkins para todos, e o não-HDL com triglicérides acima de 800 mg/dL.',
+    'A diretriz da SBC de 2025 recomenda Martin/Hopkins para todos, e o não-HDL com triglicérides acima de 800\u00A0mg/dL.',
   ],
   limitations: [
-    'Com triglicérides de 400 mg/dL ou mais, toda estimativa perde exatidão. Prefira o não-HDL ou a dosagem direta.',
-    'Friedewald pressupõe jejum e subestima o LDL abaixo de 70 mg/dL ou com triglicérides altos.',
+    'Com triglicérides de 400\u00A0mg/dL ou mais, toda estimativa perde exatidão. Prefira o não-HDL ou a dosagem direta.',
+    'Friedewald pressupõe jejum e subestima o LDL abaixo de 70\u00A0mg/dL ou com triglicérides altos.',
     'Nenhuma equação é confiável na disbetalipoproteinemia (tipo III).',
     'Em mmol/L, os valores são convertidos para mg/dL antes do cálculo. A forma TG/2,2 de Friedewald dá um resultado um pouco diferente.',
   ],

@@ -68,6 +68,6 @@ export function buildTargetGroup(
       ...ldlRows,
       buildTargetRow('Meta de não-HDL', displayed.nonHdl, targets.nonHdlMgDl, unit),
     ],
-    footnote: `A diretriz também pede queda de ao menos ${targets.baselineReductionPercent}% sobre o LDL sem tratamento.`,
+    footnote: `A diretriz também pede redução de ao menos ${targets.baselineReductionPercent}% em relação ao LDL sem tratamento.`,
   };
 }

@@ -12,7 +12,7 @@ const NOT_MET_BAND: RangeBand = {
   shortLabel: 'Sem critérios de sepse',
   severity: 'neutral',
   rangeText: '0 a 1',
-  description: 'Com todas as variáveis medidas, ou sem suspeita de infecção',
+  description: 'Com todas as variáveis medidas, ou sem suspeita de infecção.',
 };
 
 const INCONCLUSIVE_BAND: RangeBand = {
@@ -20,7 +20,7 @@ const INCONCLUSIVE_BAND: RangeBand = {
   label: 'Não exclui sepse',
   severity: 'warning',
   rangeText: '0 a 1',
-  description: 'Não preenche os critérios, mas há variáveis sem medida',
+  description: 'Não preenche os critérios, mas há variáveis sem medida.',
 };
 
 const DYSFUNCTION_BAND: RangeBand = {
@@ -28,7 +28,7 @@ const DYSFUNCTION_BAND: RangeBand = {
   label: 'Disfunção sem infecção',
   severity: 'warning',
   rangeText: '≥ 2',
-  description: 'Sem suspeita de infecção, a disfunção orgânica não define sepse',
+  description: 'Sem suspeita de infecção, a disfunção orgânica não define sepse.',
 };
 
 const SEPSIS_BAND: RangeBand = {
@@ -36,15 +36,16 @@ const SEPSIS_BAND: RangeBand = {
   label: 'Sepse',
   severity: 'critical',
   rangeText: '≥ 2',
-  description: 'Mortalidade hospitalar de 7,1% em locais com mais recursos e de 28,5% nos demais',
+  description: 'Mortalidade hospitalar de 7,1% em locais com mais recursos e de 28,5% nos demais.',
 };
 
 const SHOCK_BAND: RangeBand = {
   min: SEPSIS_MIN_POINTS,
   label: 'Choque séptico',
   severity: 'critical',
-  rangeText: '≥ 2, cardio ≥ 1',
-  description: 'Mortalidade hospitalar de 10,8% em locais com mais recursos e de 33,5% nos demais',
+  rangeText: '≥ 2',
+  description:
+    'Com ponto cardiovascular. Mortalidade hospitalar de 10,8% em locais com mais recursos e de 33,5% nos demais.',
 };
 
 export const PHOENIX_BANDS = [

@@ -16,7 +16,7 @@ const RESPIRATORY_TEXT = {
 };
 
 const RESPIRATORY_ROWS: TableStep['rows'] = [
-  { label: '0: demais', cells: ['–', '–'] },
+  { label: '0: outros casos', cells: ['–', '–'] },
   ...RESPIRATORY_LEVELS.map(({ points, needsInvasiveSupport, pao2RatioLimit, spo2RatioLimit }) => ({
     label: `${points}: com ${needsInvasiveSupport ? 'VMI' : 'suporte'}`,
     cells: [`< ${pao2RatioLimit}`, `< ${spo2RatioLimit}`],

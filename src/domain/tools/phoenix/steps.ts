@@ -17,7 +17,7 @@ import { buildPressureSteps, buildRespiratorySteps } from './measurement-steps';
 import { PHOENIX_STRINGS, SYSTEM_LABELS, VARIABLE_LABELS } from './strings';
 
 const RULES = {
-  vasoactiveDrugs: { condition: '1 (+1) ou ≥\u00A02 (+2)', maxPoints: 2 },
+  vasoactiveDrugs: { condition: 'uma (+1) ou mais (+2)', maxPoints: 2 },
   lactate: { condition: '≥\u00A05 (+1) ou ≥\u00A011\u00A0mmol/L (+2)', maxPoints: 2 },
   meanArterialPressure: { condition: 'baixa para a idade', maxPoints: 2 },
   platelets: { condition: '<\u00A0100.000/mm³', maxPoints: 1 },

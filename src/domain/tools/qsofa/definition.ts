@@ -16,7 +16,7 @@ export const qsofaDefinition = defineScore({
           label: 'Frequência respiratória ≥\u00A022\u00A0irpm',
           points: 1,
         },
-        { value: 'systolicAtMost100', label: 'PAS ≤ 100 mmHg', points: 1 },
+        { value: 'systolicAtMost100', label: 'PAS ≤\u00A0100\u00A0mmHg', points: 1 },
         {
           value: 'alteredMentation',
           label: 'Alteração do estado mental',
@@ -33,7 +33,7 @@ export const qsofaDefinition = defineScore({
       label: 'Alto risco',
       severity: 'critical',
       rangeText: '2 a 3',
-      description: 'Maior risco de óbito hospitalar ou de UTI prolongada.',
+      description: 'Maior risco de óbito hospitalar ou de internação prolongada em UTI.',
     },
   ],
   guide: QSOFA_GUIDE,

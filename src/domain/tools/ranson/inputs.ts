@@ -14,14 +14,18 @@ const FOLLOW_UP_GROUP = {
   isOptional: true,
 } as const;
 
-const AST = { value: 'ast', label: 'AST (TGO) > 250 U/L', points: 1 };
+const AST = { value: 'ast', label: 'AST (TGO) >\u00A0250\u00A0U/L', points: 1 };
 const HEMATOCRIT_FALL = {
   value: 'hematocritFall',
-  label: 'Queda do hematócrito >\u00A010',
-  hint: 'Em pontos percentuais',
+  label: 'Queda do hematócrito >\u00A010\u00A0pontos percentuais',
   points: 1,
 };
-const CALCIUM = { value: 'calcium', label: 'Cálcio < 8 mg/dL', hint: '2 mmol/L', points: 1 };
+const CALCIUM = {
+  value: 'calcium',
+  label: 'Cálcio <\u00A08\u00A0mg/dL',
+  hint: 'Ou 2\u00A0mmol/L',
+  points: 1,
+};
 const FLUID_BALANCE_HINT = 'Balanço hídrico acumulado';
 
 export const ransonInputs = {
@@ -39,10 +43,15 @@ export const ransonInputs = {
     ...ADMISSION_GROUP,
     visibleWhen: { variant: ['nonBiliary'] },
     options: [
-      { value: 'age', label: 'Idade > 55 anos', points: 1 },
+      { value: 'age', label: 'Idade >\u00A055\u00A0anos', points: 1 },
       { value: 'leukocyte', label: 'Leucócitos >\u00A016.000/mm³', points: 1 },
-      { value: 'glucose', label: 'Glicemia > 200 mg/dL', hint: '11,1 mmol/L', points: 1 },
-      { value: 'ldh', label: 'LDH (DHL) > 350 U/L', points: 1 },
+      {
+        value: 'glucose',
+        label: 'Glicemia >\u00A0200\u00A0mg/dL',
+        hint: 'Ou 11,1\u00A0mmol/L',
+        points: 1,
+      },
+      { value: 'ldh', label: 'LDH (DHL) >\u00A0350\u00A0U/L', points: 1 },
       AST,
     ],
   },
@@ -54,11 +63,11 @@ export const ransonInputs = {
       {
         value: 'ureaRise',
         label: 'Aumento da ureia >\u00A010,7\u00A0mg/dL',
-        hint: '1,8\u00A0mmol/L, ou 5\u00A0mg/dL de BUN',
+        hint: 'Ou 1,8\u00A0mmol/L (5\u00A0mg/dL de BUN)',
         points: 1,
       },
       CALCIUM,
-      { value: 'pao2', label: 'PaO₂ < 60 mmHg', points: 1 },
+      { value: 'pao2', label: 'PaO₂ <\u00A060\u00A0mmHg', points: 1 },
       {
         value: 'baseDeficit',
         label: 'Déficit de bases >\u00A04\u00A0mEq/L',
@@ -77,10 +86,15 @@ export const ransonInputs = {
     ...ADMISSION_GROUP,
     visibleWhen: { variant: ['biliary'] },
     options: [
-      { value: 'age', label: 'Idade > 70 anos', points: 1 },
+      { value: 'age', label: 'Idade >\u00A070\u00A0anos', points: 1 },
       { value: 'leukocyte', label: 'Leucócitos >\u00A018.000/mm³', points: 1 },
-      { value: 'glucose', label: 'Glicemia > 220 mg/dL', hint: '12,2 mmol/L', points: 1 },
-      { value: 'ldh', label: 'LDH (DHL) > 400 U/L', points: 1 },
+      {
+        value: 'glucose',
+        label: 'Glicemia >\u00A0220\u00A0mg/dL',
+        hint: 'Ou 12,2\u00A0mmol/L',
+        points: 1,
+      },
+      { value: 'ldh', label: 'LDH (DHL) >\u00A0400\u00A0U/L', points: 1 },
       AST,
     ],
   },
@@ -92,7 +106,7 @@ export const ransonInputs = {
       {
         value: 'ureaRise',
         label: 'Aumento da ureia >\u00A04,3\u00A0mg/dL',
-        hint: '0,7\u00A0mmol/L, ou 2\u00A0mg/dL de BUN',
+        hint: 'Ou 0,7\u00A0mmol/L (2\u00A0mg/dL de BUN)',
         points: 1,
       },
       CALCIUM,

@@ -29,14 +29,14 @@ const BANDS: readonly RangeBand[] = [
     label: 'Sepse improvável',
     severity: 'normal',
     rangeText: '0 a 2',
-    description: 'Sepse ausente em 99% dos casos',
+    description: 'Sepse ausente em 99% dos casos.',
   },
   {
     min: POSITIVE_MIN_POINTS,
     label: 'Triagem positiva',
     severity: 'critical',
     rangeText: '3 a 7',
-    description: 'Sepse presente em 31% dos casos',
+    description: 'Sepse presente em 31% dos casos.',
   },
 ];
 

@@ -19,21 +19,21 @@ const NEGATIVE_BAND: Band = {
   label: 'Triagem negativa',
   severity: 'normal',
   rangeText: '0',
-  description: 'Nenhuma contagem e nenhuma média atinge o limite',
+  description: 'Nenhuma contagem e nenhuma média atinge o limite.',
 };
 
 const MEAN_ONLY_BAND: Band = {
   label: 'Média elevada',
   severity: 'warning',
   rangeText: '0',
-  description: 'Nenhuma contagem é positiva, mas alguma média atinge o limite',
+  description: 'Nenhuma contagem é positiva, mas alguma média atinge o limite.',
 };
 
 const POSITIVE_BAND: Band = {
   label: 'Triagem positiva',
   severity: 'critical',
   rangeText: '1 a 3',
-  description: 'Ao menos uma subescala atinge a contagem de sintomas',
+  description: 'Ao menos uma subescala atinge a contagem de sintomas.',
 };
 
 const BANDS = [NEGATIVE_BAND, MEAN_ONLY_BAND, POSITIVE_BAND];

@@ -18,7 +18,7 @@ export const timiInputs = {
     label: 'Critérios',
     visibleWhen: { variant: ['nstemi'] },
     options: [
-      { value: 'ageAtLeast65', label: 'Idade ≥ 65 anos', points: 1 },
+      { value: 'ageAtLeast65', label: 'Idade ≥\u00A065\u00A0anos', points: 1 },
       {
         value: 'atLeastThreeRiskFactors',
         label: '3 ou mais fatores de risco',
@@ -63,8 +63,8 @@ export const timiInputs = {
     label: 'Critérios',
     visibleWhen: { variant: ['stemi'] },
     options: [
-      { value: 'systolicUnder100', label: 'PAS < 100 mmHg', points: 3 },
-      { value: 'heartRateOver100', label: 'FC > 100 bpm', points: 2 },
+      { value: 'systolicUnder100', label: 'PAS <\u00A0100\u00A0mmHg', points: 3 },
+      { value: 'heartRateOver100', label: 'FC >\u00A0100\u00A0bpm', points: 2 },
       {
         value: 'killipAtLeast2',
         label: 'Killip II a IV',
@@ -77,7 +77,7 @@ export const timiInputs = {
         hint: 'Como antecedente',
         points: 1,
       },
-      { value: 'weightUnder67', label: 'Peso < 67 kg', points: 1 },
+      { value: 'weightUnder67', label: 'Peso <\u00A067\u00A0kg', points: 1 },
       {
         value: 'anteriorStElevationOrLbbb',
         label: 'Supra anterior ou BRE',

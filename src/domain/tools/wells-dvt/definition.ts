@@ -19,14 +19,14 @@ const inputs = {
       {
         value: 'activeCancer',
         label: 'Câncer ativo',
-        hint: 'Tratado nos últimos 6 meses ou em cuidado paliativo',
+        hint: 'Tratado nos últimos 6\u00A0meses ou em cuidados paliativos',
         points: 1,
       },
       { value: 'paralysisOrCast', label: 'Paralisia, paresia ou imobilização da perna', points: 1 },
       {
         value: 'bedriddenOrMajorSurgery',
         label: 'Repouso ou cirurgia recente',
-        hint: 'Acamado por 3 dias ou mais, ou cirurgia de grande porte nas últimas 12 semanas',
+        hint: 'Acamado por 3\u00A0dias ou mais, ou cirurgia de grande porte nas últimas 12\u00A0semanas',
         points: 1,
       },
       {
@@ -96,6 +96,6 @@ export const wellsDvtDefinition = defineScore({
   exampleInputs: { criteria: 'bedriddenOrMajorSurgery,calfSwelling,pittingEdema' },
   describeTotal: (tally) => ({
     ...describeRisk(tally, PREVALENCE),
-    summary: `Em dois níveis: TVP ${tally.totalPoints > MAX_UNLIKELY_POINTS ? 'provável' : 'improvável'}`,
+    summary: `Modelo de dois níveis: TVP ${tally.totalPoints > MAX_UNLIKELY_POINTS ? 'provável' : 'improvável'}`,
   }),
 });

@@ -23,11 +23,11 @@ const inputs = {
         points: 3,
       },
       { value: 'peMostLikely', label: 'TEP é o diagnóstico mais provável', points: 3 },
-      { value: 'heartRateOver100', label: 'FC > 100 bpm', points: 1.5 },
+      { value: 'heartRateOver100', label: 'FC >\u00A0100\u00A0bpm', points: 1.5 },
       {
         value: 'immobilizationOrSurgery',
         label: 'Imobilização ou cirurgia',
-        hint: 'Imobilização por 3 dias ou mais, ou cirurgia nas últimas 4 semanas',
+        hint: 'Imobilização por 3\u00A0dias ou mais, ou cirurgia nas últimas 4\u00A0semanas',
         points: 1.5,
       },
       { value: 'previousDvtOrPe', label: 'TVP ou TEP prévio', points: 1.5 },
@@ -35,7 +35,7 @@ const inputs = {
       {
         value: 'malignancy',
         label: 'Câncer ativo',
-        hint: 'Tratado nos últimos 6 meses ou em cuidado paliativo',
+        hint: 'Tratado nos últimos 6\u00A0meses ou em cuidados paliativos',
         points: 1,
       },
     ],
@@ -89,6 +89,6 @@ export const wellsPeDefinition = defineScore({
   exampleInputs: { criteria: 'peMostLikely,heartRateOver100' },
   describeTotal: (tally) => ({
     ...describeRisk(tally, THREE_LEVEL_PREVALENCE, TWO_LEVEL_PREVALENCE),
-    summary: `Em dois níveis: TEP ${tally.totalPoints > MAX_UNLIKELY_POINTS ? 'provável' : 'improvável'}`,
+    summary: `Modelo de dois níveis: TEP ${tally.totalPoints > MAX_UNLIKELY_POINTS ? 'provável' : 'improvável'}`,
   }),
 });

@@ -75,7 +75,7 @@ function buildAlarmNotices(values: WoodDownesValues): Notice[] {
 function summarizeScore(totalPoints: number, values: WoodDownesValues): string {
   const isOriginal = values.variant === 'original';
   if (isOriginal && totalPoints >= RESPIRATORY_FAILURE_POINTS)
-    return 'Insuficiência instalada se PaCO₂ ≥ 65 mmHg';
+    return 'Insuficiência instalada se PaCO₂ ≥\u00A065\u00A0mmHg';
   if (listAlarmSigns(values).length > 0) return 'Há sinal de alarme: não se guie só pelo total';
   return isOriginal ? 'Insuficiência iminente a partir de 5 pontos' : 'Gravidade da bronquiolite';
 }

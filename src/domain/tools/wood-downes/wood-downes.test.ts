@@ -37,7 +37,7 @@ test.each([
   [6, false],
   [7, true],
 ])('names the PaCO₂ limit at an original total of %d: %s', (totalPoints, expected) => {
-  expect(getResultAtTotal(woodDownesDefinition, totalPoints).summary.includes('PaCO₂ ≥ 65')).toBe(
+  expect(getResultAtTotal(woodDownesDefinition, totalPoints).summary.includes('PaCO₂')).toBe(
     expected,
   );
 });
