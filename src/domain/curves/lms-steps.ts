@@ -29,8 +29,25 @@ function listVisibleIndexes({ table, rowIndex }: LmsLookup): number[] {
   return [rowIndex, lowerIndex, lowerIndex + 1].sort((first, second) => first - second);
 }
 
-function buildLookupStep(lookup: LmsLookup, notation: LmsNotation): TableStep {
+function formatRow(
+  lookup: LmsLookup,
+  index: number,
+  { medianDecimals }: LmsNotation,
+): TableStep['rows'][number] {
   const { table, rowIndex } = lookup;
+  const { l, m, s } = index === rowIndex ? lookup : getRow(table, index);
+  return {
+    label: formatTrimmed(table.start + index * table.interval, 2),
+    cells: [
+      formatNumber(l, L_DECIMALS),
+      formatNumber(m, medianDecimals),
+      formatNumber(s, S_DECIMALS),
+    ],
+  };
+}
+
+function buildLookupStep(lookup: LmsLookup, notation: LmsNotation): TableStep {
+  const { rowIndex } = lookup;
   const visibleIndexes = listVisibleIndexes(lookup);
   return {
     kind: 'table',
@@ -39,17 +56,10 @@ function buildLookupStep(lookup: LmsLookup, notation: LmsNotation): TableStep {
     note: Number.isInteger(rowIndex) ? undefined : LMS_STRINGS.interpolated,
     cornerLabel: notation.positionLabel,
     columnLabels: ['L', 'M', 'S'],
-    rows: visibleIndexes.map((index) => {
-      const { l, m, s } = index === rowIndex ? lookup : getRow(table, index);
-      return {
-        label: formatTrimmed(table.start + index * table.interval, 2),
-        cells: [
-          formatNumber(l, L_DECIMALS),
-          formatNumber(m, notation.medianDecimals),
-          formatNumber(s, S_DECIMALS),
-        ],
-      };
-    }),
+    // A getter, so that the open steps panel formats the rows rather than the key press.
+    get rows() {
+      return visibleIndexes.map((index) => formatRow(lookup, index, notation));
+    },
     selectedRowIndex: visibleIndexes.indexOf(rowIndex),
   };
 }

@@ -28,6 +28,22 @@ test.each([
   },
 );
 
+test.each([
+  ['22', '0', ['22', '22,5', '23,5']],
+  ['22', '', ['22,5', '23,5', '24,5']],
+  ['32', '3', ['31,5', '32,43', '32,5']],
+  ['50', '0', ['48,5', '49,5', '50']],
+])(
+  'shows %s weeks and "%s" days among the table rows %j',
+  (gestationalWeeks, gestationalDays, expected) => {
+    const { rows } = scoreBoy({ gestationalWeeks, gestationalDays }).steps.find(
+      ({ kind }) => kind === 'table',
+    );
+
+    expect(rows.map(({ label }) => label)).toEqual(expected);
+  },
+);
+
 test('offers the WHO curves after 50 weeks and 0 days', () => {
   expect(evaluateBoy({ gestationalWeeks: '50', gestationalDays: '1' }).alternative.toolId).toBe(
     'growth',
