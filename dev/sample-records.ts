@@ -2,14 +2,13 @@ import type { CodeLog } from '@/domain/cpr/code-log';
 import { MINUTE_MS, SECOND_MS } from '@/domain/cpr/duration';
 import type { Tool } from '@/domain/tool/definition';
 import { evaluateTool } from '@/domain/tool/evaluate-tool';
-import { createEmptyForm, createExampleForm } from '@/domain/tool/form';
+import { createExampleForm } from '@/domain/tool/form';
 import { createSnapshot, type SavedCalculation } from '@/domain/tool/saved-calculation';
 
 /** Creates the worked example of tool, saved at createdAt under the tool's id. */
 export function createSampleCalculation(tool: Tool, createdAt: number): SavedCalculation {
   const definition = tool.getDefinition();
-  const emptyForm = createEmptyForm(definition.inputs, 'conventional', createdAt);
-  const form = createExampleForm(definition, emptyForm);
+  const form = createExampleForm(definition, createdAt);
   const snapshot = createSnapshot(tool, form, evaluateTool(definition, form));
   return { ...snapshot, id: tool.id, note: '', createdAt, updatedAt: createdAt };
 }

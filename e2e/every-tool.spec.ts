@@ -4,7 +4,7 @@ import { getTickedOptions } from '@/domain/tool/checklist';
 import { evaluateTool } from '@/domain/tool/evaluate-tool';
 import { createExampleForm } from '@/domain/tool/form';
 import { isKeypadInput } from '@/domain/tool/inputs';
-import { createForm } from '@test/evaluate';
+import { TEST_NOW } from '@test/evaluate';
 import { loadTools } from '@test/load-tools';
 
 import { fillFields, getButton, getResultCard, saveCalculation } from './actions';
@@ -39,10 +39,7 @@ for (const tool of loadTools(require)) {
     context,
   }) => {
     const definition = tool.getDefinition();
-    const form = createExampleForm(
-      definition,
-      createForm(definition, VARIANTS_BY_TOOL[tool.id] ?? {}),
-    );
+    const form = createExampleForm(definition, TEST_NOW.getTime(), VARIANTS_BY_TOOL[tool.id]);
     const { outcome, values } = evaluateTool(definition, form);
     const resultValue = getResultCard(page)
       .getByText(outcome.result.valueText, { exact: true })

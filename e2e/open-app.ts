@@ -8,8 +8,12 @@ export async function openApp(page: Page, path = '/'): Promise<void> {
   const firstHeading = page.getByRole('heading').first();
   const acceptButton = getButton(page, 'Entendi, começar');
   await firstHeading.waitFor();
-  if (!(await acceptButton.isVisible())) return;
-  await acceptButton.click();
-  await acceptButton.waitFor({ state: 'detached' });
-  await firstHeading.waitFor();
+  if (await acceptButton.isVisible()) {
+    await acceptButton.click();
+    await acceptButton.waitFor({ state: 'detached' });
+    await firstHeading.waitFor();
+  }
+  // A tool mounts its later inputs and the sections under them after its first frame.
+  if (await getButton(page, 'Limpar').isVisible())
+    await getButton(page, 'Como é calculado').waitFor();
 }

@@ -81,5 +81,5 @@ test('the warning button on the result card scrolls to the warning', async ({ pa
 
   await getButton(page, 'Ver 1 aviso').click();
 
-  await expect(page.getByText('Os métodos discordam da faixa')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText('Os métodos divergem quanto à faixa')).toBeInViewport({ ratio: 1 });
 });

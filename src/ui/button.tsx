@@ -11,6 +11,7 @@ const VARIANTS = {
   primary: { surfaceClasses: 'bg-primary', color: 'onPrimary' },
   outline: { surfaceClasses: 'border border-border bg-surface', color: 'text' },
   soft: { surfaceClasses: 'bg-primary-soft', color: 'primary' },
+  light: { surfaceClasses: 'bg-white', color: 'tabBar' },
   destructive: { surfaceClasses: 'bg-critical-fill', color: 'criticalText' },
 } as const;
 

@@ -1,7 +1,6 @@
-import erf from '@stdlib/math-base-special-erf';
-
 import type { LmsTable } from '@/data/curves/curve-tables';
 import { clampValue } from '@/domain/numbers/arithmetic';
+import { calculateNormalCdf } from '@/domain/numbers/normal-distribution';
 import { roundTo } from '@/domain/numbers/rounding';
 
 /** The Box-Cox power, the median and the coefficient of variation. No bundled table has l = 0. */
@@ -99,6 +98,6 @@ export function scoreMeasurement(lookup: LmsLookup, measurement: number): LmsSco
   const zScore = tail
     ? 3 * tail.sign + (measurement - tail.valueAtZ3) / Math.abs(tail.valueAtZ3 - tail.valueAtZ2)
     : unrestrictedZScore;
-  const percentile = 50 * (1 + erf(zScore / Math.SQRT2));
+  const percentile = 100 * calculateNormalCdf(zScore);
   return { measurement, lookup, unrestrictedZScore, tail, zScore, percentile };
 }

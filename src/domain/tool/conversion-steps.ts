@@ -1,12 +1,12 @@
-import { convertFromCanonical } from '@/domain/numbers/units';
+import { convertFromCanonical, type Unit } from '@/domain/numbers/units';
 
 import { getEntryUnit, type ToolForm } from './form';
 import type { Inputs } from './inputs';
-import type { FormulaStep } from './steps';
+import type { FormulaStep, FormulaTerm } from './steps';
 import { TOOL_STRINGS } from './strings';
 
 /** Builds one step for each number that was typed in a unit other than the canonical one. */
-export function buildConversionSteps(
+export function buildInputConversionSteps(
   inputs: Inputs,
   form: ToolForm,
   values: Readonly<Record<string, unknown>>,
@@ -32,4 +32,27 @@ export function buildConversionSteps(
       },
     ];
   });
+}
+
+/** Builds the step that converts a result, canonicalTerm, into unit. The canonical unit needs none. */
+export function buildResultConversionSteps(
+  label: string,
+  canonicalTerm: FormulaTerm,
+  unit: Unit,
+): FormulaStep[] {
+  if (!unit.conversion) return [];
+  const inverseOperator = unit.conversion.operator === '*' ? '/' : '*';
+  return [
+    {
+      kind: 'formula',
+      title: TOOL_STRINGS.describeConversion(label, unit.label),
+      formula: `canonicalTerm ${inverseOperator} ${unit.conversion.factor}`,
+      terms: { canonicalTerm },
+      result: {
+        value: convertFromCanonical(canonicalTerm.value, unit),
+        decimals: unit.decimals,
+        unit: unit.label,
+      },
+    },
+  ];
 }

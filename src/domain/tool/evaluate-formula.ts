@@ -1,4 +1,4 @@
-import erf from '@stdlib/math-base-special-erf';
+import { calculateNormalCdf } from '@/domain/numbers/normal-distribution';
 
 import type { FormulaNode, FunctionName, Operator } from './formula';
 
@@ -19,7 +19,7 @@ const FUNCTIONS: Record<FunctionName, (...operands: number[]) => number> = {
   min: Math.min,
   max: Math.max,
   atan2: (y, x) => (Math.atan2(y, x) * 180) / Math.PI,
-  normalCdf: (z) => (1 + erf(z / Math.SQRT2)) / 2,
+  normalCdf: calculateNormalCdf,
 };
 
 export function evaluateFormula(node: FormulaNode, getTermValue: (name: string) => number): number {

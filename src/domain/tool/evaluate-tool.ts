@@ -1,4 +1,4 @@
-import { buildConversionSteps } from './conversion-steps';
+import { buildInputConversionSteps } from './conversion-steps';
 import type { Preview, ToolContext, ToolDefinition } from './definition';
 import { isInputVisible, type ToolForm } from './form';
 import type { Inputs, InputValues } from './inputs';
@@ -69,7 +69,7 @@ export function evaluateTool<Definitions extends Inputs, Output>(
     const outcome = definition.buildResult(values, context);
     if (outcome.status !== 'complete') return outcome;
     const steps = [
-      ...buildConversionSteps(definition.inputs, form, values),
+      ...buildInputConversionSteps(definition.inputs, form, values),
       ...outcome.result.steps,
     ];
     return { status: 'complete', result: { ...outcome.result, steps } };

@@ -30,12 +30,14 @@ export function createEmptyForm(inputs: Inputs, unitSystem: UnitSystem, nowMs: n
   return { entries, units, entryUnits: units, referenceTimeMs: nowMs };
 }
 
-/** Fills the worked example in canonical units, under the variants that currentForm selects. */
-export function createExampleForm(definition: ToolDefinition, currentForm: ToolForm): ToolForm {
-  const emptyForm = createEmptyForm(definition.inputs, 'conventional', currentForm.referenceTimeMs);
-  const variantEntries = Object.entries(currentForm.entries).filter(
-    ([key]) => key in emptyForm.entries,
-  );
+/** Fills the worked example in canonical units, under the variants that currentEntries select. */
+export function createExampleForm(
+  definition: ToolDefinition,
+  nowMs: number,
+  currentEntries: ToolForm['entries'] = {},
+): ToolForm {
+  const emptyForm = createEmptyForm(definition.inputs, 'conventional', nowMs);
+  const variantEntries = Object.entries(currentEntries).filter(([key]) => key in emptyForm.entries);
   return {
     ...emptyForm,
     entries: {

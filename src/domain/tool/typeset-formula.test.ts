@@ -1,9 +1,4 @@
-import {
-  formatStepResult,
-  splitIntoAddends,
-  splitIntoRuns,
-  typesetFormula,
-} from './typeset-formula';
+import { formatStepResult, splitAtLineBreaks, typesetFormula } from './typeset-formula';
 
 const terms = {
   a: { symbol: 'A', value: 2 },
@@ -43,10 +38,15 @@ test.each([
   expect(flattenBoxes(typesetFormula({ formula, terms }, 'values'))).toBe(expected);
 });
 
-test('allows a line break only before an operator or after a separator', () => {
-  const boxes = typesetFormula({ formula: 'a * min(b, c) ** 2 + 1', terms }, 'symbols');
+test.each([
+  ['between the terms of a sum', 'a - 0.24 * b * c + 6', ['A', '−0,24×B×C', '+6']],
+  ['outside parentheses', 'a * (1 + b * c) ** 2', ['A', '×(1+B×C)exponent{2}']],
+  ['between arguments', 'min(a + b, c)', ['mín(A+B;', 'C)']],
+  ['nowhere in a power', 'a ** 2', ['Aexponent{2}']],
+])('breaks a line %s', (_, formula, expected) => {
+  const boxes = typesetFormula({ formula, terms }, 'symbols');
 
-  expect(splitIntoRuns(boxes).map(flattenBoxes)).toEqual(['A', '×mín(B;', 'C)exponent{2}', '+1']);
+  expect(splitAtLineBreaks(boxes).map(flattenBoxes)).toEqual(expected);
 });
 
 test('typesets symbols in place of values', () => {
@@ -62,12 +62,6 @@ test.each([
   [143.4, '≈'],
 ])('marks the result %d with %s', (value, expectedSign) => {
   expect(formatStepResult({ value, decimals: 0 }).sign).toBe(expectedSign);
-});
-
-test('keeps each product of a sum together', () => {
-  const boxes = typesetFormula({ formula: 'a - 0.24 * b * c + 6', terms }, 'symbols');
-
-  expect(splitIntoAddends(boxes).map(flattenBoxes)).toEqual(['A', '−0,24×B×C', '+6']);
 });
 
 test.each([

@@ -141,25 +141,30 @@ export function typesetFormula(
   return typesetNode(node, { terms, mode, extraDecimals, isExponent: false });
 }
 
-/** Groups boxes into unbreakable runs. A line may break before an operator or after a separator. */
-export function splitIntoRuns(boxes: readonly FormulaBox[]): FormulaBox[][] {
-  const runs: FormulaBox[][] = [];
-  for (const box of boxes) {
-    const currentRun = runs.at(-1);
-    const allowsBreak = box.type === 'operator' || currentRun?.at(-1)?.type === 'separator';
-    if (currentRun && !allowsBreak) currentRun.push(box);
-    else runs.push([box]);
-  }
-  return runs;
+/** At one depth of parentheses, a line prefers the break of lowest cost. */
+const BREAK_COSTS = { separator: 0, sum: 1, product: 2, parentheses: 3 };
+
+function getBreakCost(previousBox: FormulaBox | undefined, box: FormulaBox): number {
+  if (previousBox?.type === 'separator') return BREAK_COSTS.separator;
+  if (!previousBox || box.type !== 'operator') return Infinity;
+  return box.text === OPERATOR_SIGNS['*'] ? BREAK_COSTS.product : BREAK_COSTS.sum;
 }
 
-/** Groups boxes into the terms of a sum, so that a line breaks inside a product only when it must. */
-export function splitIntoAddends(boxes: readonly FormulaBox[]): FormulaBox[][] {
-  const addends: FormulaBox[][] = [];
-  for (const box of boxes) {
-    const startsAddend = box.type === 'operator' && box.text !== OPERATOR_SIGNS['*'];
-    if (startsAddend || addends.length === 0) addends.push([]);
-    addends.at(-1)?.push(box);
-  }
-  return addends;
+/** Splits boxes at the line breaks of lowest cost. Boxes that cannot break stay in one group. */
+export function splitAtLineBreaks(boxes: readonly FormulaBox[]): FormulaBox[][] {
+  const { opening, closing } = DELIMITER_SIGNS.parentheses;
+  let depth = 0;
+  const costs = boxes.map((box, index) => {
+    const cost = getBreakCost(boxes[index - 1], box) + depth * BREAK_COSTS.parentheses;
+    if (box.type === 'text' && box.text === opening) depth++;
+    if (box.type === 'text' && box.text === closing) depth--;
+    return cost;
+  });
+  const minCost = Math.min(...costs);
+  const breakIndexes = costs.flatMap((cost, index) =>
+    cost === minCost && cost < Infinity ? index : [],
+  );
+  return [0, ...breakIndexes].map((startIndex, index) =>
+    boxes.slice(startIndex, breakIndexes[index]),
+  );
 }

@@ -13,7 +13,7 @@ import { formatReport } from '@/domain/tool/report';
 import { createSnapshot, restoreForm } from '@/domain/tool/saved-calculation';
 import { typesetFormula } from '@/domain/tool/typeset-formula';
 import { createFormArbitrary } from '@test/arbitrary-form';
-import { createForm, getEvaluation, getOutcome } from '@test/evaluate';
+import { getEvaluation, getOutcome, TEST_NOW } from '@test/evaluate';
 import { loadTools } from '@test/load-tools';
 
 const SAMPLING = { seed: 20270108, numRuns: 400 };
@@ -46,7 +46,7 @@ describe.each(loadTools(require))('$id', (tool) => {
     .flatMap(([key, input]) => input.options.map(({ value }) => ({ [key]: value })));
 
   test.each([{}, ...variants])('completes its example with the variant %j', (variantEntries) => {
-    const form = createExampleForm(definition, createForm(definition, variantEntries));
+    const form = createExampleForm(definition, TEST_NOW.getTime(), variantEntries);
 
     expect(evaluateTool(definition, form).outcome).toMatchObject({ status: 'complete' });
   });

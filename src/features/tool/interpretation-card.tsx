@@ -21,7 +21,8 @@ const BandRow = memo(function BandRow({
 }: Band & { isCurrent: boolean }) {
   const { t } = useTranslation('tool');
   const colors = useColors();
-  const detailColor = isCurrent ? (`${severity}Text` as const) : 'muted';
+  const currentColor = severity === 'neutral' ? 'text' : (`${severity}Text` as const);
+  const detailColor = isCurrent ? currentColor : 'muted';
   return (
     <View
       accessible
@@ -33,11 +34,15 @@ const BandRow = memo(function BandRow({
         style={{ backgroundColor: colors[severity] }}
       />
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text font={isCurrent ? 'strong' : 'regular'} color={isCurrent ? detailColor : 'text'}>
+        <View className="flex-row items-baseline gap-3">
+          <Text
+            font={isCurrent ? 'strong' : 'regular'}
+            color={isCurrent ? currentColor : 'text'}
+            className="flex-1"
+          >
             {isCurrent ? t('guide.currentBand', { label }) : label}
           </Text>
-          <Text size="caption" font="mono" color={detailColor}>
+          <Text size="caption" font="mono" color={detailColor} className="max-w-[50%] text-right">
             {rangeText}
           </Text>
         </View>

@@ -22,7 +22,7 @@ function SymbolicSteps({ onShowExample }: { onShowExample: () => void }): ReactN
   const session = useToolSession();
   // Not a subscription: the deferred evaluation of the parent already renders this after each edit.
   const { form } = session.store.getState();
-  const exampleForm = createExampleForm(session.definition, form);
+  const exampleForm = createExampleForm(session.definition, form.referenceTimeMs, form.entries);
   const { outcome } = evaluateTool(session.definition, exampleForm);
 
   function showExample(): void {

@@ -25,7 +25,9 @@ export function ToolResultCard(): ReactNode {
   const card = describeCard(session.definition, evaluation, t);
 
   const spokenParts =
-    outcome.status === 'complete' ? [card.valueText, card.unit, card.chip?.label] : [card.summary];
+    outcome.status === 'complete'
+      ? [card.valueText, card.unit, card.chip?.label, card.summary]
+      : [card.summary];
   useAnnouncement(outcome.status === 'incomplete' ? '' : spokenParts.filter(Boolean).join(' '));
 
   const title = origin === 'example' ? t('example') : card.title;

@@ -7,7 +7,7 @@ import { Text, type TextProps, type TextSize } from '@/ui/text';
 import { CardContentContext } from './card-content';
 import { useCardColors, useExtraLineCount } from './card-frame';
 
-const MAX_LENGTH_BY_SIZE = { result: 7, title: 11 };
+const MAX_LENGTH_BY_SIZE = { result: 8, title: 10 };
 
 function getValueSize(valueText: string): TextSize {
   if (valueText.length <= MAX_LENGTH_BY_SIZE.result) return 'result';

@@ -94,7 +94,9 @@ export function NotApplicableCard({
           {reason}
         </Text>
       </View>
-      {action && !isCompact && <Button {...action} variant="soft" isSmall className="self-start" />}
+      {action && !isCompact && (
+        <Button {...action} variant="light" isSmall className="self-start" />
+      )}
     </CardFrame>
   );
 }

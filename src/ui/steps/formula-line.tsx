@@ -8,8 +8,7 @@ import {
   DELIMITER_SIGNS,
   formatStepResult,
   type FormulaBox,
-  splitIntoAddends,
-  splitIntoRuns,
+  splitAtLineBreaks,
 } from '@/domain/tool/typeset-formula';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
@@ -62,12 +61,12 @@ function BoxRun({
   );
 }
 
-function Addend(props: Appearance & { boxes: readonly FormulaBox[] }): ReactNode {
-  const canWrap = splitIntoRuns(props.boxes).length > 1;
+function BoxGroup(props: Appearance & { boxes: readonly FormulaBox[] }): ReactNode {
+  const canWrap = splitAtLineBreaks(props.boxes).length > 1;
   return canWrap ? <BoxRow className="max-w-full" {...props} /> : <BoxRun {...props} />;
 }
 
-/** Lays out boxes in a row that wraps between addends, and between runs where one is too long. */
+/** Lays out boxes in a row that wraps between groups, and inside a group only when it is too long. */
 function BoxRow({
   boxes,
   className = '',
@@ -78,14 +77,11 @@ function BoxRow({
   className?: string;
   children?: ReactNode;
 }): ReactNode {
-  const addends = splitIntoAddends(boxes);
   return (
     <View className={`flex-row flex-wrap items-center gap-x-1.5 gap-y-2 ${className}`}>
-      {addends.length > 1
-        ? addends.map((addend, index) => <Addend key={index} boxes={addend} {...appearance} />)
-        : splitIntoRuns(boxes).map((run, index) => (
-            <BoxRun key={index} boxes={run} {...appearance} />
-          ))}
+      {splitAtLineBreaks(boxes).map((group, index) => (
+        <BoxGroup key={index} boxes={group} {...appearance} />
+      ))}
       {children}
     </View>
   );

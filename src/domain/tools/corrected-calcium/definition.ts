@@ -4,11 +4,11 @@ import { roundTo } from '@/domain/numbers/rounding';
 import { CALCIUM_UNITS, convertFromCanonical, findUnit, type Unit } from '@/domain/numbers/units';
 import type { RangeBand } from '@/domain/tool/bands';
 import { ALBUMIN_INPUT, UNUSUAL_LAB_VALUE_MESSAGE } from '@/domain/tool/common-inputs';
+import { buildResultConversionSteps } from '@/domain/tool/conversion-steps';
 import type { Preview, ToolContext, ToolDefinition } from '@/domain/tool/definition';
 import type { Inputs, InputValues } from '@/domain/tool/inputs';
 import { type Outcome, presentValue } from '@/domain/tool/result';
 import type { Step } from '@/domain/tool/steps';
-import { TOOL_STRINGS } from '@/domain/tool/strings';
 
 import { correctCalcium } from './calculation';
 import { CORRECTED_CALCIUM_GUIDE } from './strings';
@@ -63,20 +63,9 @@ function buildSteps(
     },
     result: { value: correctedMgDl, decimals: unit.conversion ? 3 : unit.decimals, unit: 'mg/dL' },
   };
-  if (!unit.conversion) return [correctionStep];
   return [
     correctionStep,
-    {
-      kind: 'formula',
-      title: TOOL_STRINGS.describeConversion(RESULT_TITLE, unit.label),
-      formula: `correctedMgDl * ${unit.conversion.factor}`,
-      terms: { correctedMgDl: { symbol: 'mg/dL', value: correctedMgDl } },
-      result: {
-        value: convertFromCanonical(correctedMgDl, unit),
-        decimals: unit.decimals,
-        unit: unit.label,
-      },
-    },
+    ...buildResultConversionSteps(RESULT_TITLE, { symbol: 'mg/dL', value: correctedMgDl }, unit),
   ];
 }
 

@@ -15,7 +15,7 @@ test('gives Katz as the result, with Hillier beside it', () => {
 
 test('says when the methods disagree on the band', () => {
   expect(getSodium('126', '600').notices[0].text).toBe(
-    'Os métodos discordam da faixa: “Hiponatremia” por Katz e “Normal” por Hillier.',
+    'Os métodos divergem quanto à faixa: “Hiponatremia” por Katz e “Normal” por Hillier.',
   );
 });
 

@@ -10,7 +10,7 @@ export const SODIUM_STRINGS = {
     'Com glicose de até 100\u00A0mg/dL (5,5\u00A0mmol/L), não há o que corrigir: vale o sódio medido.',
   describeHillier: (sodiumText: string): string => `Hillier, fator 2,4: ${sodiumText}\u00A0mEq/L`,
   describeDisagreement: (katzBand: string, hillierBand: string): string =>
-    `Os métodos discordam da faixa: “${katzBand}” por Katz e “${hillierBand}” por Hillier.`,
+    `Os métodos divergem quanto à faixa: “${katzBand}” por Katz e “${hillierBand}” por Hillier.`,
 };
 
 export const CORRECTED_SODIUM_GUIDE: ToolGuide = {

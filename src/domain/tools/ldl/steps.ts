@@ -1,8 +1,8 @@
 import { clampValue } from '@/domain/numbers/arithmetic';
 import { formatNumber } from '@/domain/numbers/format-number';
-import { convertFromCanonical, type Unit } from '@/domain/numbers/units';
+import type { Unit } from '@/domain/numbers/units';
+import { buildResultConversionSteps } from '@/domain/tool/conversion-steps';
 import type { FormulaStep, Step, TableStep } from '@/domain/tool/steps';
-import { TOOL_STRINGS } from '@/domain/tool/strings';
 
 import {
   calculateNonHdl,
@@ -70,7 +70,6 @@ export function buildLdlSteps(
     triglyceridesMgDl: { symbol: 'TG', value: panel.triglyceridesMgDl, isInput: true },
     nonHdlMgDl: { symbol: 'não-HDL', value: nonHdlMgDl },
     vldlMgDl: { symbol: 'VLDL', value: vldlMgDl },
-    ldlMgDl: { symbol: 'LDL', value: ldlMgDl },
     ...(lookup && { martinFactor: { symbol: 'fator', value: lookup.factor, decimals: 1 } }),
   };
 
@@ -101,18 +100,5 @@ export function buildLdlSteps(
     terms,
     result: { value: ldlMgDl, decimals: unit.conversion ? 3 : 0, unit: 'mg/dL' },
   });
-  if (unit.conversion) {
-    steps.push({
-      kind: 'formula',
-      title: TOOL_STRINGS.describeConversion('LDL', unit.label),
-      formula: `ldlMgDl / ${unit.conversion.factor}`,
-      terms,
-      result: {
-        value: convertFromCanonical(ldlMgDl, unit),
-        decimals: unit.decimals,
-        unit: unit.label,
-      },
-    });
-  }
-  return steps;
+  return [...steps, ...buildResultConversionSteps('LDL', { symbol: 'LDL', value: ldlMgDl }, unit)];
 }

@@ -24,9 +24,9 @@ export const LDL_STRINGS = {
   describeNonPositive: (method: string): string =>
     `${method} não dá um LDL positivo com estes valores. Prefira a dosagem direta.`,
   describeBandDisagreement: (friedewaldBand: string, martinHopkinsBand: string): string =>
-    `Os métodos discordam da faixa: “${friedewaldBand}” por Friedewald e “${martinHopkinsBand}” por Martin/Hopkins.`,
+    `Os métodos divergem quanto à faixa: “${friedewaldBand}” por Friedewald e “${martinHopkinsBand}” por Martin/Hopkins.`,
   describeTargetDisagreement: (meetingMethod: string, exceedingMethod: string): string =>
-    `Os métodos discordam da meta: atingida por ${meetingMethod}, mas não por ${exceedingMethod}.`,
+    `Os métodos divergem quanto à meta: atingida por ${meetingMethod}, mas não por ${exceedingMethod}.`,
 };
 
 export const LDL_GUIDE: ToolGuide = {

@@ -1,7 +1,6 @@
 import { formatNumber } from '@/domain/numbers/format-number';
-import { convertFromCanonical } from '@/domain/numbers/units';
+import { buildResultConversionSteps } from '@/domain/tool/conversion-steps';
 import type { FormulaStep, Step, TableStep } from '@/domain/tool/steps';
-import { TOOL_STRINGS } from '@/domain/tool/strings';
 
 import { type Assessment, compareWithThreshold } from './assessment';
 import { coversAge, ESCALATION_MARGIN_MG_DL, getThresholds } from './calculation';
@@ -48,26 +47,12 @@ function buildThresholdConversionSteps({
   comparedTreatment,
   unit,
 }: Assessment): FormulaStep[] {
-  if (!unit.conversion) return [];
-  const thresholdMgDl = thresholds[comparedTreatment];
-  return [
-    {
-      kind: 'formula',
-      title: TOOL_STRINGS.describeConversion(PHOTOTHERAPY_STRINGS.threshold, unit.label),
-      formula: `thresholdMgDl * ${convertFromCanonical(1, unit)}`,
-      terms: {
-        thresholdMgDl: {
-          symbol: TREATMENT_STRINGS[comparedTreatment].abbreviation,
-          value: thresholdMgDl,
-        },
-      },
-      result: {
-        value: convertFromCanonical(thresholdMgDl, unit),
-        decimals: unit.decimals,
-        unit: unit.label,
-      },
-    },
-  ];
+  const symbol = TREATMENT_STRINGS[comparedTreatment].abbreviation;
+  return buildResultConversionSteps(
+    PHOTOTHERAPY_STRINGS.threshold,
+    { symbol, value: thresholds[comparedTreatment] },
+    unit,
+  );
 }
 
 function buildDifferenceStep(assessment: Assessment): FormulaStep {

@@ -50,27 +50,30 @@ const FieldLabel = memo(function FieldLabel({ inputKey, input }: KeypadFieldProp
   const caption =
     previewCaption ??
     [input.isOptional && t('field.optional'), rangeText].filter(Boolean).join(' · ');
-  const format = input.kind === 'number' ? undefined : MOMENT_FORMATS[input.kind];
 
+  if (input.kind === 'number' || 'hidesShortcut' in input)
+    return <RowLabel label={input.label} caption={caption} />;
+  const { formatMoment, shortcutKey } = MOMENT_FORMATS[input.kind];
   return (
-    <View
-      className={`flex-1 justify-center self-stretch ${caption ? 'flex-row items-center gap-1' : 'items-start'}`}
-    >
-      <View className={caption ? 'flex-1' : ''}>
-        <RowLabel label={input.label} caption={caption} />
-      </View>
-      {format && !('hidesShortcut' in input) && (
-        <Pressable
-          role="button"
-          hitSlop={{ top: 20, bottom: 6, left: 8, right: 24 }}
-          onPress={() => session.answerInput(inputKey, format.formatMoment(new Date(getNowMs())))}
-          className="mt-0.5 rounded-full bg-primary-soft px-2.5 py-0.5 active:opacity-60"
-        >
-          <Text size="caption" font="strong" color="primary">
-            {t(format.shortcutKey)}
-          </Text>
-        </Pressable>
-      )}
+    <View className="flex-1 flex-row flex-wrap content-center items-center gap-x-2 gap-y-0.5 self-stretch">
+      <Text size="row" font="strong" className="w-full">
+        {input.label}
+      </Text>
+      <Pressable
+        role="button"
+        hitSlop={{ top: 20, bottom: 6, left: 8, right: 24 }}
+        onPress={() => session.answerInput(inputKey, formatMoment(new Date(getNowMs())))}
+        className="rounded-full bg-primary-soft px-2.5 py-0.5 active:opacity-60"
+      >
+        <Text size="caption" font="strong" color="primary">
+          {t(shortcutKey)}
+        </Text>
+      </Pressable>
+      {caption ? (
+        <Text size="caption" color="muted">
+          {caption}
+        </Text>
+      ) : null}
     </View>
   );
 });
