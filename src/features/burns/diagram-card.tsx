@@ -1,23 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { type BodyView, loadBodyDrawings } from '@/data/burns/body-tables';
-import { FIGURE_BY_AGE } from '@/domain/tools/burns/area';
-import { useSessionState } from '@/features/tool/session-context';
+import type { BodyView } from '@/data/burns/body-tables';
 import { Card, Divider } from '@/ui/card';
 import { SectionLabel } from '@/ui/section-label';
 import { Text } from '@/ui/text';
-import { SCREEN_MARGIN } from '@/ui/tokens';
 
 import { BodyFigure } from './body-figure';
 import { BrushControl } from './brush-control';
-import { useAgeColumn, useMarkEditor, useMarks } from './mark-editor';
 import { RegionList } from './region-list';
-
-/** The width, in points, that each figure leaves free in its half of the card. */
-const FIGURE_INSET = 16;
-const MAX_FIGURE_WIDTH = 220;
 
 /** The patient's sides, on either side of the head. The front view mirrors them. */
 function SideInitials({ view }: { view: BodyView }): ReactNode {
@@ -28,27 +20,6 @@ function SideInitials({ view }: { view: BodyView }): ReactNode {
       <SectionLabel>{t('leftInitial')}</SectionLabel>
       <SectionLabel>{t('rightInitial')}</SectionLabel>
     </View>
-  );
-}
-
-function MarkedFigure({ view }: { view: BodyView }): ReactNode {
-  const { t } = useTranslation('burns');
-  const isEditing = useSessionState(({ activeKey }) => activeKey === 'marks');
-  const selectedRegionId = useMarkEditor((editor) => editor.selectedRegionId);
-  const drawings = loadBodyDrawings()[FIGURE_BY_AGE[useAgeColumn() ?? 'adult']];
-  return (
-    <BodyFigure
-      label={t('diagramLabel', { view: t(view) })}
-      view={view}
-      drawing={drawings[view]}
-      marks={useMarks()}
-      selectedRegionId={isEditing ? selectedRegionId : undefined}
-      width={Math.min(
-        useWindowDimensions().width / 2 - SCREEN_MARGIN - FIGURE_INSET,
-        MAX_FIGURE_WIDTH,
-      )}
-      onTapRegion={useMarkEditor(({ applyBrush }) => applyBrush)}
-    />
   );
 }
 
@@ -63,7 +34,7 @@ export function DiagramCard(): ReactNode {
             <View key={view}>
               <SectionLabel className="text-center">{t(view)}</SectionLabel>
               <SideInitials view={view} />
-              <MarkedFigure view={view} />
+              <BodyFigure view={view} />
             </View>
           ))}
         </View>

@@ -51,7 +51,7 @@ describe('result card', () => {
     act(() => jest.advanceTimersByTime(1000));
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      '139 mg/dL Limítrofe',
+      '139 mg/dL Limítrofe Martin/Hopkins 143 · Não-HDL 175',
     );
   });
 });
