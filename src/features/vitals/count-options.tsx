@@ -8,16 +8,13 @@ import { AGE_GROUPS, hasSleepRange, VITAL_SIGNS } from '@/domain/vitals/normal-r
 import { Chip, ChipRow } from '@/ui/chip';
 import { SegmentedControl } from '@/ui/segmented-control';
 
-import { useVitals } from './vitals-store';
+import { useVitals, useVitalsStore } from './vitals-store';
 
 const MeasurementControls = memo(function MeasurementControls() {
   const { t } = useTranslation('vitals');
-  const { sign, windowSeconds, selectSign, selectWindow } = useVitals((state) => ({
-    sign: state.sign,
-    windowSeconds: state.count.windowSeconds,
-    selectSign: state.selectSign,
-    selectWindow: state.selectWindow,
-  }));
+  const sign = useVitals((state) => state.sign);
+  const windowSeconds = useVitals(({ count }) => count.windowSeconds);
+  const { selectSign, selectWindow } = useVitalsStore().getState();
   return (
     <View className="flex-row gap-2">
       <View className="flex-[2]">
@@ -50,13 +47,10 @@ const MeasurementControls = memo(function MeasurementControls() {
 
 const PatientChips = memo(function PatientChips() {
   const { t } = useTranslation('vitals');
-  const { sign, ageGroup, isAsleep, toggleAgeGroup, setIsAsleep } = useVitals((state) => ({
-    sign: state.sign,
-    ageGroup: state.ageGroup,
-    isAsleep: state.isAsleep,
-    toggleAgeGroup: state.toggleAgeGroup,
-    setIsAsleep: state.setIsAsleep,
-  }));
+  const sign = useVitals((state) => state.sign);
+  const ageGroup = useVitals((state) => state.ageGroup);
+  const isAsleep = useVitals((state) => state.isAsleep);
+  const { toggleAgeGroup, setIsAsleep } = useVitalsStore().getState();
   return (
     <>
       <ChipRow>

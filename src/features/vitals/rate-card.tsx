@@ -9,12 +9,10 @@ import { useVitals } from './vitals-store';
 
 export function RateCard(): ReactNode {
   const { t } = useTranslation('vitals');
-  const { sign, ageGroup, isAsleep, rate } = useVitals((state) => ({
-    sign: state.sign,
-    ageGroup: state.ageGroup,
-    isAsleep: state.isAsleep,
-    rate: calculateRatePerMinute(state.count),
-  }));
+  const sign = useVitals((state) => state.sign);
+  const ageGroup = useVitals((state) => state.ageGroup);
+  const isAsleep = useVitals((state) => state.isAsleep);
+  const rate = useVitals(({ count }) => calculateRatePerMinute(count));
   const unit = t(`${sign}.unit`);
   const card = { title: t(`${sign}.name`), valueText: rate?.toString(), unit };
   if (!ageGroup) return <ResultCard {...card} summary={t('chooseAge')} />;

@@ -1,11 +1,19 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/ui/text';
 import { useIsShortScreen } from '@/ui/use-is-short-screen';
 
+/** In a lower window the large ring and its text do not fit under every option. */
+const LARGE_RING_MIN_HEIGHT = 820;
+
+export function useHasLargeRing(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale >= LARGE_RING_MIN_HEIGHT;
+}
+
 export function useRingDimensions(): { size: number; strokeWidth: number } {
-  return useIsShortScreen() ? { size: 128, strokeWidth: 8 } : { size: 208, strokeWidth: 12 };
+  return useHasLargeRing() ? { size: 208, strokeWidth: 12 } : { size: 128, strokeWidth: 8 };
 }
 
 interface RingLayoutProps {

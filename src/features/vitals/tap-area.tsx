@@ -14,9 +14,8 @@ import { ProgressRing } from '@/ui/progress-ring';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { DURATIONS_MS } from '@/ui/tokens';
-import { useIsShortScreen } from '@/ui/use-is-short-screen';
 
-import { RingLayout, useRingDimensions } from './ring-layout';
+import { RingLayout, useHasLargeRing, useRingDimensions } from './ring-layout';
 import { useVitals, useVitalsStore } from './vitals-store';
 
 const SIGN_ICONS = { heart: Heart, breathing: Wind };
@@ -56,7 +55,7 @@ export function TapArea(): ReactNode {
   const isCounting = useVitals(({ count }) => count.status === 'counting');
   const playHaptic = useHaptics();
   const colors = useColors();
-  const isShortScreen = useIsShortScreen();
+  const hasLargeRing = useHasLargeRing();
   const [pulse] = useState(() => new Animated.Value(0));
 
   function handleTap(): void {
@@ -86,7 +85,7 @@ export function TapArea(): ReactNode {
         <RingLayout title={instruction} message={t(`${sign}.hint`)}>
           <Animated.View style={{ transform: [{ scale }] }}>
             <CountdownRing>
-              {!isShortScreen && <Icon glyph={SIGN_ICONS[sign]} size={32} color="primary" />}
+              {hasLargeRing && <Icon glyph={SIGN_ICONS[sign]} size={32} color="primary" />}
               <LiveCount />
             </CountdownRing>
           </Animated.View>

@@ -5,7 +5,7 @@ import { AppState, type AppStateEvent, Platform } from 'react-native';
 import { useHaptics } from '@/features/shell/use-haptics';
 import { useServices } from '@/services/services-context';
 
-import { useVitals } from './vitals-store';
+import { useVitals, useVitalsStore } from './vitals-store';
 
 const TICK_INTERVAL_MS = 100;
 
@@ -17,8 +17,7 @@ export function useRunningCount(): void {
   const { keepScreenAwake } = useServices();
   const playHaptic = useHaptics();
   const status = useVitals(({ count }) => count.status);
-  const advanceCount = useVitals((state) => state.advanceCount);
-  const abortCount = useVitals((state) => state.abortCount);
+  const { advanceCount, abortCount } = useVitalsStore().getState();
 
   useEffect(() => {
     if (status !== 'counting') return;

@@ -1,6 +1,5 @@
 import { createContext } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
 import {
   abortCount,
@@ -64,7 +63,6 @@ export function useVitalsStore(): StoreApi<VitalsState> {
   return useRequiredContext(VitalsStoreContext, 'VitalsStoreContext');
 }
 
-/** Subscribes to part of the state. The component renders when that part changes shallowly. */
 export function useVitals<Selection>(select: (state: VitalsState) => Selection): Selection {
-  return useStore(useVitalsStore(), useShallow(select));
+  return useStore(useVitalsStore(), select);
 }

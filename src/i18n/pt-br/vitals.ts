@@ -18,8 +18,8 @@ export const vitals = {
     unit: 'bpm',
     instruction: 'Toque a cada batimento',
     hint: 'Se o pulso for irregular, conte por 60\u00A0s.',
-    beats_one: '{{count}} batimento',
-    beats_other: '{{count}} batimentos',
+    beats_one: '{{count}}\u00A0batimento',
+    beats_other: '{{count}}\u00A0batimentos',
   },
   breathing: {
     name: 'Frequência respiratória',
@@ -27,8 +27,8 @@ export const vitals = {
     unit: 'irpm',
     instruction: 'Toque a cada inspiração',
     hint: 'Em bebês, conte sempre por 60\u00A0s.',
-    beats_one: '{{count}} incursão',
-    beats_other: '{{count}} incursões',
+    beats_one: '{{count}}\u00A0incursão',
+    beats_other: '{{count}}\u00A0incursões',
   },
   ageGroups: {
     neonate: 'Recém-nascido',
