@@ -1,16 +1,19 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
-import { Vibration } from 'react-native';
+import { Platform, Vibration } from 'react-native';
 
 import type { Tone } from './alerts';
 
 /** Longer than the longest tone. */
 const TONE_RELEASE_DELAY_MS = 4000;
 
-const VIBRATION_PATTERNS_MS: Record<Tone, number[]> = {
-  start: [0, 200],
-  cycle: [0, 600, 300, 600, 300, 600],
-  adrenaline: [0, 400, 400, 400],
-};
+/**
+ * One, three and two pulses. Android alternates pauses and pulses. iOS reads every entry as the
+ * delay before another pulse of a fixed length.
+ */
+const VIBRATION_PATTERNS_MS: Record<Tone, number[]> =
+  Platform.OS === 'ios'
+    ? { start: [0], cycle: [0, 900, 900], adrenaline: [0, 800] }
+    : { start: [0, 200], cycle: [0, 600, 300, 600, 300, 600], adrenaline: [0, 400, 400, 400] };
 
 function getAssetId(sound: Tone | 'metronome'): number {
   return {
