@@ -26,7 +26,6 @@ export function createFakeAlertServices() {
     },
     emitTap: () => tapListeners.forEach((listener) => listener()),
     openSettings: jest.fn(async () => {}),
-    openExactAlarmSettings: jest.fn(async () => {}),
   };
   return { sounds, notifications };
 }

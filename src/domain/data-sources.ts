@@ -9,7 +9,7 @@ export interface DataSource {
 export const DATA_SOURCES: readonly DataSource[] = [
   {
     title: 'CID-10',
-    edition: 'V2008 e v2019',
+    edition: '2008 e 2019',
     credit:
       'DATASUS e CC BR-FIC, Ministério da Saúde. Os sinônimos da busca foram rotulados por um modelo de IA, sem revisão clínica.',
     terms: '© OMS; tradução © CBCD/USP. Uso gratuito, com crédito.',

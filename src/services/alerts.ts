@@ -23,8 +23,8 @@ export interface Notifications {
   /** Calls listener when the user taps a notification. Returns the function that unsubscribes. */
   subscribeToTaps(listener: () => void): () => void;
   openSettings(): Promise<void>;
-  /** Android 12 and later only. */
-  openExactAlarmSettings(): Promise<void>;
+  /** Present only on a device where exact alarms need a permission. */
+  openExactAlarmSettings?(): Promise<void>;
 }
 
 export interface AlertServices {

@@ -84,6 +84,27 @@ test.each([
   expect(await notifications.getPermission()).toBe(expected);
 });
 
+test.each([
+  [30, false],
+  [31, Platform.OS === 'android'],
+])('system version %i has exact-alarm settings: %s', (version, expected) => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+
+  const { openExactAlarmSettings } = createAlertServices().notifications;
+
+  expect(openExactAlarmSettings !== undefined).toBe(expected);
+});
+
+test('a cycle end vibrates three times', async () => {
+  const vibrate = jest.spyOn(Vibration, 'vibrate');
+
+  await sounds.playTone('cycle');
+
+  expect(vibrate).toHaveBeenCalledWith(
+    Platform.select({ ios: [0, 900, 900], android: [0, 600, 300, 600, 300, 600] }),
+  );
+});
+
 test('a tone plays in silent mode', async () => {
   await sounds.playTone('cycle');
 

@@ -17,6 +17,9 @@ import type { ScheduledNotification } from '@/domain/cpr/notifications';
 
 import type { Notifications } from './alerts';
 
+/** Android 12. Earlier versions need no permission and have no such settings screen. */
+const EXACT_ALARM_API_LEVEL = 31;
+
 /** Android fixes a channel's sound when it is created: a new sound needs a new channelId. */
 const CHANNELS = {
   cycle: { channelId: 'cpr-cycle', sound: 'cpr_cycle.wav', nameKey: 'cpr:channels.cycle' },
@@ -57,6 +60,8 @@ async function writeSchedule(notifications: readonly ScheduledNotification[]): P
 
 /** Sets no notification handler: without one, nothing is presented in the foreground. */
 export function createPhoneNotifications(): Notifications {
+  const hasExactAlarmSettings =
+    Platform.OS === 'android' && Platform.Version >= EXACT_ALARM_API_LEVEL;
   let lastWrite = Promise.resolve();
   return {
     async getPermission() {
@@ -80,7 +85,8 @@ export function createPhoneNotifications(): Notifications {
       return () => subscription.remove();
     },
     openSettings: () => Linking.openSettings(),
-    openExactAlarmSettings: () =>
-      Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
+    openExactAlarmSettings: hasExactAlarmSettings
+      ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+      : undefined,
   };
 }

@@ -3,14 +3,7 @@ import { z } from 'zod';
 import { SEVERITIES } from '@/domain/tool/bands';
 import type { ToolReport } from '@/domain/tool/report';
 
-/** Returns null when json is malformed or does not match schema. */
-function parseJson<Value>(json: string, schema: z.ZodType<Value>): Value | null {
-  try {
-    return schema.parse(JSON.parse(json));
-  } catch {
-    return null;
-  }
-}
+import { parseJson } from './stored-values';
 
 export function parseTextRecord(json: string): Record<string, string> | null {
   return parseJson(json, z.record(z.string()));

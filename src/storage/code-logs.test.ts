@@ -25,7 +25,9 @@ async function openDatabaseWithLogs() {
 }
 
 test('reads a log back as it was written', async () => {
-  expect(await findEndedCodeLog(await openDatabaseWithLogs(), 'ended')).toEqual(ENDED_LOG);
+  const { log } = await findEndedCodeLog(await openDatabaseWithLogs(), 'ended');
+
+  expect(log).toEqual(ENDED_LOG);
 });
 
 test('summarizes only the ended logs', async () => {

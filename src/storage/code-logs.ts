@@ -4,28 +4,40 @@ import {
   CODE_EVENT_TYPES,
   type CodeLog,
   countEvents,
-  type EndedCodeLog,
+  hasEnded,
   hasRosc,
-  type Patient,
+  PATIENT_GROUPS,
 } from '@/domain/cpr/code-log';
-import type { CodeLogSummary } from '@/domain/cpr/log-summary';
+import type { CodeLogSummary, StoredCodeLog } from '@/domain/cpr/log-summary';
 
 import type { SqlExecutor } from './database';
+import { parseJson, selectTimestamp } from './stored-values';
 
-type CodeLogRow = Omit<CodeLog, 'patient' | 'events'> & Patient & { events: string };
+type SummaryRow = Omit<CodeLogSummary, 'hasRosc'> & { hasRosc: number };
+type CodeLogRow = SummaryRow & { group: unknown; weightKg: unknown; events: string };
 
-const SELECT_CODE_LOG = `SELECT id, started_at AS startedAtMs, ended_at AS endedAtMs,
-  patient_group AS "group", weight_kg AS weightKg, note, events FROM code_logs`;
+const SUMMARY_COLUMNS = `id, CAST(note AS TEXT) AS note,
+  ${selectTimestamp('started_at')} AS startedAtMs, ${selectTimestamp('ended_at')} AS endedAtMs,
+  shock_count AS shockCount, has_rosc AS hasRosc`;
+const SELECT_CODE_LOG = `SELECT ${SUMMARY_COLUMNS}, patient_group AS "group",
+  weight_kg AS weightKg, events FROM code_logs`;
 
-function parseCodeLog({ group, weightKg, events, ...columns }: CodeLogRow): CodeLog {
-  const eventsSchema = z.array(
-    z.object({ type: z.enum(CODE_EVENT_TYPES), elapsedMs: z.number(), text: z.string() }),
+function parseSummary(row: SummaryRow): CodeLogSummary {
+  return { ...row, hasRosc: row.hasRosc === 1 };
+}
+
+/** Returns null when row is corrupt. */
+function parseCodeLog(row: CodeLogRow): CodeLog | null {
+  const { id, startedAtMs, endedAtMs, note } = row;
+  const { data: patient } = z
+    .object({ group: z.enum(PATIENT_GROUPS).nullable(), weightKg: z.number().nullable() })
+    .safeParse(row);
+  const events = parseJson(
+    row.events,
+    z.array(z.object({ type: z.enum(CODE_EVENT_TYPES), elapsedMs: z.number(), text: z.string() })),
   );
-  return {
-    ...columns,
-    patient: { group, weightKg },
-    events: eventsSchema.parse(JSON.parse(events)),
-  };
+  if (startedAtMs === null || !patient || !events) return null;
+  return { id, startedAtMs, endedAtMs, patient, events, note };
 }
 
 /** Writes the whole log in one statement, so a write is atomic and safe to repeat. */
@@ -48,6 +60,7 @@ export function writeCodeLog(database: SqlExecutor, log: CodeLog): Promise<void>
   );
 }
 
+/** Resolves to null when no code is running, or when its row is corrupt. */
 export async function findRunningCodeLog(database: SqlExecutor): Promise<CodeLog | null> {
   const [row] = await database.readRows<CodeLogRow>(
     `${SELECT_CODE_LOG} WHERE ended_at IS NULL ORDER BY rowid DESC LIMIT 1`,
@@ -58,22 +71,23 @@ export async function findRunningCodeLog(database: SqlExecutor): Promise<CodeLog
 export async function findEndedCodeLog(
   database: SqlExecutor,
   id: string,
-): Promise<EndedCodeLog | null> {
-  const [row] = await database.readRows<CodeLogRow & { endedAtMs: number }>(
+): Promise<StoredCodeLog | null> {
+  const [row] = await database.readRows<CodeLogRow>(
     `${SELECT_CODE_LOG} WHERE id = ? AND ended_at IS NOT NULL`,
     [id],
   );
-  return row ? { ...parseCodeLog(row), endedAtMs: row.endedAtMs } : null;
+  if (!row) return null;
+  const log = parseCodeLog(row);
+  return { summary: parseSummary(row), log: log && hasEnded(log) ? log : null };
 }
 
 /** Lists the ended logs, newest first, without reading their events. */
 export async function listCodeLogSummaries(database: SqlExecutor): Promise<CodeLogSummary[]> {
-  const rows = await database.readRows<Omit<CodeLogSummary, 'hasRosc'> & { hasRosc: number }>(
-    `SELECT id, started_at AS startedAtMs, ended_at AS endedAtMs, note,
-       shock_count AS shockCount, has_rosc AS hasRosc
-     FROM code_logs WHERE ended_at IS NOT NULL ORDER BY started_at DESC, rowid DESC`,
+  const rows = await database.readRows<SummaryRow>(
+    `SELECT ${SUMMARY_COLUMNS} FROM code_logs
+     WHERE ended_at IS NOT NULL ORDER BY started_at DESC, rowid DESC`,
   );
-  return rows.map((row) => ({ ...row, hasRosc: row.hasRosc === 1 }));
+  return rows.map(parseSummary);
 }
 
 export function updateCodeLogNote(database: SqlExecutor, id: string, note: string): Promise<void> {

@@ -7,9 +7,8 @@ import type {
 
 import { parseReport, parseTextRecord } from './calculation-json';
 import type { SqlExecutor } from './database';
+import { selectTimestamp } from './stored-values';
 
-/** The largest timestamp that a Date can hold. */
-const MAX_TIMESTAMP_MS = 8.64e15;
 /** SQLite reads a negative LIMIT as no limit. */
 const NO_LIMIT = -1;
 
@@ -17,7 +16,7 @@ const NO_LIMIT = -1;
 const SUMMARY_COLUMNS = `CAST(id AS TEXT) AS id, CAST(tool_id AS TEXT) AS toolId,
   CAST(result_label AS TEXT) AS resultLabel, CAST(band AS TEXT) AS band, severity,
   CAST(note AS TEXT) AS note,
-  CASE WHEN created_at BETWEEN 0 AND ${MAX_TIMESTAMP_MS} THEN created_at END AS createdAt,
+  ${selectTimestamp('created_at')} AS createdAt,
   CASE WHEN json_valid(report) THEN CAST(json_extract(report, '$.toolTitle') AS TEXT) END AS toolTitle`;
 
 type SummaryRow = Omit<CalculationSummary, 'severity'> & { severity: unknown };

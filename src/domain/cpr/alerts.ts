@@ -26,6 +26,11 @@ export function getAdrenalineStage(status: CodeStatus, elapsedMs: number): Adren
   return waitMs >= ADRENALINE_DUE_MS ? 'due' : 'waiting';
 }
 
+/** True while adrenaline is due or overdue. */
+export function needsAdrenaline(status: CodeStatus, elapsedMs: number): boolean {
+  return ['due', 'overdue'].includes(getAdrenalineStage(status, elapsedMs));
+}
+
 export function isRhythmCheckDue(status: CodeStatus, elapsedMs: number): boolean {
   const { roscMs, followsCycleEnd, cycleStartMs } = status;
   return roscMs === null && followsCycleEnd && elapsedMs - cycleStartMs < RHYTHM_CHECK_MS;

@@ -1,4 +1,5 @@
-export type PatientGroup = 'adult' | 'child';
+export const PATIENT_GROUPS = ['adult', 'child'] as const;
+type PatientGroup = (typeof PATIENT_GROUPS)[number];
 
 export interface Patient {
   /** Null until the user chooses. */
@@ -43,6 +44,10 @@ export interface CodeLog {
 }
 
 export type EndedCodeLog = CodeLog & { endedAtMs: number };
+
+export function hasEnded(log: CodeLog): log is EndedCodeLog {
+  return log.endedAtMs !== null;
+}
 
 export function isUserEvent({ type }: CodeEvent): boolean {
   return type !== 'cycleEnd' && type !== 'abandoned';

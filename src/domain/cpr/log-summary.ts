@@ -2,12 +2,19 @@ import type { EndedCodeLog } from './code-log';
 import { formatDuration } from './duration';
 import { CPR_STRINGS } from './strings';
 
-export interface CodeLogSummary extends Pick<
-  EndedCodeLog,
-  'id' | 'startedAtMs' | 'endedAtMs' | 'note'
-> {
+/** What the list shows of an ended log. A time that is corrupt is null. */
+export interface CodeLogSummary extends Pick<EndedCodeLog, 'id' | 'note'> {
+  startedAtMs: number | null;
+  endedAtMs: number | null;
   shockCount: number;
   hasRosc: boolean;
+}
+
+/** An ended log as it is read back. */
+export interface StoredCodeLog {
+  summary: CodeLogSummary;
+  /** Null when any part of the row is corrupt. */
+  log: EndedCodeLog | null;
 }
 
 interface SummaryDescription {
@@ -19,10 +26,12 @@ interface SummaryDescription {
 }
 
 export function describeCodeLogSummary(summary: CodeLogSummary): SummaryDescription {
+  const { startedAtMs, endedAtMs } = summary;
   const circulation = summary.hasRosc ? CPR_STRINGS.rosc : CPR_STRINGS.noRosc;
   return {
     title: CPR_STRINGS.logTitle,
-    duration: formatDuration(summary.endedAtMs - summary.startedAtMs),
+    duration:
+      startedAtMs === null || endedAtMs === null ? '—' : formatDuration(endedAtMs - startedAtMs),
     outcome: `${CPR_STRINGS.describeShockCount(summary.shockCount)} · ${circulation}`,
   };
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { advanceTo, buildCode, formatEvents, START_MS } from '@test/cpr-codes';
 
-import { closeAbandonedLog, removeLastUserEvent, restoreCode } from './running-code';
+import { addEvent, closeAbandonedLog, removeLastUserEvent, restoreCode } from './running-code';
 
 test('logs no cycle end before 2 minutes', () => {
   expect(advanceTo(buildCode(), 119.9).log.events).toEqual([]);
@@ -45,6 +45,16 @@ test('undo removes the last event of the user, not a later cycle end', () => {
   expect(formatEvents(removeLastUserEvent(code).log.events)).toEqual([
     'adrenaline@10',
     'cycleEnd@120',
+  ]);
+});
+
+test('the timeline reuses the number of an undone shock', () => {
+  const code = addEvent(removeLastUserEvent(buildCode([10, 'shock'], [20, 'shock'])), 'shock');
+
+  expect(code.timeline.map(({ label }) => label)).toEqual([
+    'Início da RCP',
+    'Choque 1',
+    'Choque 2',
   ]);
 });
 

@@ -9,18 +9,25 @@ import {
 } from './code-log';
 import { SECOND_MS } from './duration';
 import { applyEvent, type CodeStatus, deriveStatus } from './status';
+import { buildTimeline, listEntries, type TimelineEntry } from './timeline';
 
 /** A log at one moment. Only log is stored: the rest derives from it and from the clock. */
 export interface RunningCode {
   log: CodeLog;
   status: CodeStatus;
+  timeline: readonly TimelineEntry[];
   /** A whole number of seconds, so that every clock on the screen turns at once. */
   elapsedMs: number;
 }
 
 /** Returns the code as it stood at the last event of log. */
 export function restoreCode(log: CodeLog): RunningCode {
-  return { log, status: deriveStatus(log.events), elapsedMs: log.events.at(-1)?.elapsedMs ?? 0 };
+  return {
+    log,
+    status: deriveStatus(log.events),
+    timeline: buildTimeline(log.events),
+    elapsedMs: log.events.at(-1)?.elapsedMs ?? 0,
+  };
 }
 
 export function createCode(id: string, startedAtMs: number, patient: Patient): RunningCode {
@@ -33,6 +40,7 @@ function appendEvents(code: RunningCode, events: readonly CodeEvent[]): RunningC
     ...code,
     log: { ...code.log, events: code.log.events.concat(events) },
     status: events.reduce(applyEvent, code.status),
+    timeline: code.timeline.concat(listEntries(events, code.status)),
   };
 }
 
@@ -63,7 +71,7 @@ export function addEvent(code: RunningCode, type: CodeEventType, text = ''): Run
 export function removeLastUserEvent(code: RunningCode): RunningCode {
   const removedIndex = code.log.events.findLastIndex(isUserEvent);
   const events = code.log.events.filter((_, index) => index !== removedIndex);
-  return logCycleEnds({ ...code, log: { ...code.log, events }, status: deriveStatus(events) });
+  return logCycleEnds({ ...restoreCode({ ...code.log, events }), elapsedMs: code.elapsedMs });
 }
 
 export function closeLog({ log, elapsedMs }: RunningCode): EndedCodeLog {

@@ -26,13 +26,22 @@ function describeEvent(event: CodeEvent, status: CodeStatus): string {
   }
 }
 
-/** Lists the start and then every event, oldest first. */
-export function buildTimeline(events: readonly CodeEvent[]): TimelineEntry[] {
-  const entries: TimelineEntry[] = [{ event: null, elapsedMs: 0, label: CPR_STRINGS.events.start }];
-  let status = INITIAL_STATUS;
+/** Lists an entry for each of events, which follow previousStatus. */
+export function listEntries(
+  events: readonly CodeEvent[],
+  previousStatus: CodeStatus,
+): TimelineEntry[] {
+  const entries: TimelineEntry[] = [];
+  let status = previousStatus;
   for (const event of events) {
     entries.push({ event, elapsedMs: event.elapsedMs, label: describeEvent(event, status) });
     status = applyEvent(status, event);
   }
   return entries;
+}
+
+/** Lists the start and then every event, oldest first. */
+export function buildTimeline(events: readonly CodeEvent[]): TimelineEntry[] {
+  const startEntry = { event: null, elapsedMs: 0, label: CPR_STRINGS.events.start };
+  return [startEntry, ...listEntries(events, INITIAL_STATUS)];
 }

@@ -5,12 +5,13 @@ import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getAdrenalineStage } from '@/domain/cpr/alerts';
+import { getAdrenalineStage, needsAdrenaline } from '@/domain/cpr/alerts';
 import { describeAdrenaline } from '@/domain/cpr/notifications';
 import { CPR_STRINGS } from '@/domain/cpr/strings';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import type { ColorName } from '@/ui/tokens';
+import { useAnnouncement } from '@/ui/use-announcement';
 
 import { useCodeStatus } from './session-context';
 
@@ -32,6 +33,8 @@ function AdrenalineClock({ color }: { color: ColorName }): ReactNode {
 
 export function AdrenalineCard({ isCompact }: { isCompact: boolean }): ReactNode {
   const stage = useCodeStatus(getAdrenalineStage);
+  const title = CPR_STRINGS.adrenalineStages[stage];
+  useAnnouncement(useCodeStatus(needsAdrenaline) ? title : undefined);
   const { glyph, fillClass, color } = APPEARANCES[stage];
   const layoutClasses = isCompact
     ? 'flex-1 justify-center gap-1.5 rounded-card p-3'
@@ -42,7 +45,7 @@ export function AdrenalineCard({ isCompact }: { isCompact: boolean }): ReactNode
       <View className="shrink">
         {/* The width limit breaks the line before "3–5 min" instead of inside it. */}
         <Text font="strong" color={color} className={isCompact ? 'max-w-36' : ''}>
-          {CPR_STRINGS.adrenalineStages[stage]}
+          {title}
         </Text>
         <AdrenalineClock color={color} />
       </View>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { PatientGroup } from '@/domain/cpr/code-log';
+import { PATIENT_GROUPS } from '@/domain/cpr/code-log';
 import { Banner } from '@/ui/banner';
 import { Card } from '@/ui/card';
 import { DetailCard } from '@/ui/detail-card';
@@ -36,7 +36,7 @@ function CauseCard({ letter, causes }: { letter: string; causes: readonly string
 export function CausesScreen(): ReactNode {
   const { t } = useTranslation('cpr');
   const { group } = usePatient();
-  const shownGroups: PatientGroup[] = group ? [group] : ['adult', 'child'];
+  const shownGroups = group ? [group] : PATIENT_GROUPS;
   return (
     <Screen>
       <ScreenHeader title={t('causes.title')} />

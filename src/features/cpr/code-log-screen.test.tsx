@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { enterText, pressButton } from '@test/actions';
 import { advanceClock, endCode, readStoredEvents, renderRunningCode } from '@test/cpr-actions';
 import { renderApp } from '@test/render-app';
+import { createServicesWithRecords } from '@test/saved-records';
 
 async function renderSavedLog() {
   const services = await renderRunningCode();
@@ -17,7 +18,7 @@ test('declining the confirmation leaves the code running', async () => {
   const services = await renderRunningCode();
 
   await pressButton('Encerrar e salvar registro');
-  await pressButton('Continuar a PCR');
+  await pressButton('Continuar atendimento');
   await advanceClock(services, 4);
 
   expect(screen.getByRole('timer')).toHaveTextContent('00:04');
@@ -50,8 +51,35 @@ test('deleting removes the log', async () => {
   expect(await readStoredEvents(services)).toEqual([]);
 });
 
-test('an unknown id shows the not-found page', async () => {
-  await renderApp('/code-log/unknown');
+test('a link to a deleted log says that it is missing', async () => {
+  await renderApp('/code-log/deleted');
 
-  expect(screen.getByText('Página não encontrada')).toBeVisible();
+  expect(screen.getByText('Registro não encontrado')).toBeVisible();
+});
+
+describe('a corrupt log', () => {
+  async function renderCorruptLog(assignment: string) {
+    const services = await createServicesWithRecords({ codeLogs: [{ id: 'corrupt' }] });
+    await services.connection.execAsync(`UPDATE code_logs SET ${assignment}`);
+    return renderApp('/code-log/corrupt', services);
+  }
+
+  test.each(["events = '{'", "started_at = 'ontem'", 'ended_at = 9e18', "weight_kg = 'dez'"])(
+    'with %s shows its outcome and a warning',
+    async (assignment) => {
+      await renderCorruptLog(assignment);
+
+      expect(screen.getByText('3 choques · RCE')).toBeVisible();
+      expect(screen.getByText(/^Parte deste registro está danificada/)).toBeVisible();
+    },
+  );
+
+  test('can be deleted', async () => {
+    const services = await renderCorruptLog("events = '{'");
+
+    await pressButton('Excluir registro');
+    await pressButton('Excluir');
+
+    expect(await readStoredEvents(services)).toEqual([]);
+  });
 });

@@ -51,11 +51,11 @@ export interface CodeSession {
   toggleMetronome(): void;
 }
 
-const IDLE_STATE = { code: null, draftPatient: UNKNOWN_PATIENT, isMetronomeOn: false };
+const STATE_WITHOUT_CODE = { code: null, draftPatient: UNKNOWN_PATIENT, isMetronomeOn: false };
 
 export function createCodeSession(services: Services, database: Database): CodeSession {
   const store = createStore<CodeSessionState>(() => ({
-    ...IDLE_STATE,
+    ...STATE_WITHOUT_CODE,
     isLoaded: false,
     isInBackground: false,
   }));
@@ -119,14 +119,14 @@ export function createCodeSession(services: Services, database: Database): CodeS
     replaceCode() {
       const { code } = getState();
       if (code) void writer.saveLog(closeAbandonedLog(code));
-      setState(IDLE_STATE);
+      setState(STATE_WITHOUT_CODE);
       startCode();
     },
 
     async endCode() {
       const code = advanceClock();
       if (!code) return null;
-      setState(IDLE_STATE);
+      setState(STATE_WITHOUT_CODE);
       void scheduler.syncSchedule();
       return (await writer.saveLog(closeLog(code))) ? code.log.id : null;
     },

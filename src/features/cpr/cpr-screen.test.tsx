@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { enterText, openTab, pressButton, selectOption, typeOnKeypad } from '@test/actions';
 import {
@@ -8,7 +9,8 @@ import {
   renderRunningCode,
   renderTimer,
 } from '@test/cpr-actions';
-import { renderApp } from '@test/render-app';
+import { normalizeSpaces } from '@test/normalize-spaces';
+import { advanceTime, renderApp } from '@test/render-app';
 
 describe('start', () => {
   test('takes two taps from a tab', async () => {
@@ -59,6 +61,16 @@ describe('events', () => {
     await pressButton(/^Desfazer/);
 
     expect(await readStoredEvents(services)).toEqual([['shock@0']]);
+  });
+
+  test('an event is announced to a screen reader', async () => {
+    await renderRunningCode();
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await pressButton(/^Choque/);
+    await advanceTime(1000);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Choque 1');
   });
 
   test('a note joins the log', async () => {
@@ -161,18 +173,45 @@ describe('on other screens', () => {
   });
 });
 
-test('a tick re-renders only the clocks', async () => {
-  const services = await renderRunningCode();
-  const previousProps = new Set(screen.getAllByText(/./).map(({ props }) => props));
+describe('rendering', () => {
+  /** Runs action and returns the content of each Text that it rendered. */
+  async function listRenderedTexts(action: () => Promise<void>) {
+    const listProps = () => screen.getAllByText(/./).map(({ props }) => props);
+    const previousProps = new Set(listProps());
+    await action();
+    return listProps()
+      .filter((props) => !previousProps.has(props))
+      .map(({ children }) => normalizeSpaces(children));
+  }
 
-  await advanceClock(services, 1);
+  test('a tick renders only the clocks', async () => {
+    const services = await renderRunningCode();
 
-  const renderedTexts = screen.getAllByText(/./).filter(({ props }) => !previousProps.has(props));
-  expect(renderedTexts.map(({ props }) => props.children)).toEqual([
-    '00:01',
-    'CICLO 1',
-    '1:59',
-    'para checar o ritmo',
-    'Nenhuma dose · 0:01',
-  ]);
+    const texts = await listRenderedTexts(() => advanceClock(services, 1));
+
+    expect(texts).toEqual([
+      '00:01',
+      'CICLO 1',
+      '1:59',
+      'para checar o ritmo',
+      'Nenhuma dose · 0:01',
+    ]);
+  });
+
+  test('a tap renders the rows of the log and no button', async () => {
+    await renderRunningCode();
+    await pressButton(/^Choque/);
+    await pressButton(/^Adrenalina/);
+
+    const texts = await listRenderedTexts(() => pressButton(/^Amiodarona/));
+
+    expect(texts).toEqual([
+      '00:00',
+      'Amiodarona · 1ª dose',
+      '00:00',
+      'Adrenalina · 1ª dose',
+      '00:00',
+      'Choque 1',
+    ]);
+  });
 });

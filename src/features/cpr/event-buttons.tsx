@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getAdrenalineStage } from '@/domain/cpr/alerts';
+import { needsAdrenaline } from '@/domain/cpr/alerts';
 import type { CodeEventType } from '@/domain/cpr/code-log';
 import { describeNextDose, type Treatment } from '@/domain/cpr/doses';
 import { CPR_STRINGS } from '@/domain/cpr/strings';
@@ -24,7 +24,7 @@ interface EventButtonProps {
   type: CodeEventType;
   icon: LucideIcon;
   title: string;
-  caption: string;
+  caption: ReactNode;
   isHighlighted: boolean;
 }
 
@@ -36,7 +36,7 @@ function EventButton({ type, icon, title, caption, isHighlighted }: EventButtonP
     ? 'border-primary bg-primary'
     : 'border-control-border bg-surface';
   return (
-    <ScalePressable aria-label={`${title}, ${caption}`} onPress={logEvent} className="flex-1">
+    <ScalePressable onPress={logEvent} className="flex-1">
       <View
         className={`grow items-center justify-center gap-0.5 rounded-card border p-1.5 ${isCompact ? 'min-h-16' : 'min-h-[76px]'} ${surfaceClasses}`}
       >
@@ -65,19 +65,22 @@ function EventButton({ type, icon, title, caption, isHighlighted }: EventButtonP
   );
 }
 
-function TreatmentButton({ type, icon }: { type: Treatment; icon: LucideIcon }): ReactNode {
-  const patient = usePatient();
+/** Reads the count itself, so that a tap renders this text and not the whole button. */
+function NextDose({ type }: { type: Treatment }): ReactNode {
   const givenCount = useCodeStatus((status) => status[`${type}Count`]);
+  return describeNextDose(type, givenCount, usePatient());
+}
+
+function TreatmentButton({ type, icon }: { type: Treatment; icon: LucideIcon }): ReactNode {
   const isDue = useCodeStatus(
-    (status, elapsedMs) =>
-      type === 'adrenaline' && ['due', 'overdue'].includes(getAdrenalineStage(status, elapsedMs)),
+    (status, elapsedMs) => type === 'adrenaline' && needsAdrenaline(status, elapsedMs),
   );
   return (
     <EventButton
       type={type}
       icon={icon}
       title={CPR_STRINGS.treatments[type]}
-      caption={describeNextDose(type, givenCount, patient)}
+      caption={<NextDose type={type} />}
       isHighlighted={isDue}
     />
   );

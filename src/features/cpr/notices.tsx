@@ -5,6 +5,7 @@ import { Pressable } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { hasEnded } from '@/domain/cpr/code-log';
 import { formatCodeReport } from '@/domain/cpr/report';
 import { useCopyText } from '@/features/shell/use-copy-text';
 import { useServices } from '@/services/services-context';
@@ -21,22 +22,19 @@ export function WriteFailureNotices(): ReactNode {
     useCodeSession().writer.store,
     useShallow((state) => state.failedLogs),
   );
-  return failedLogs.map(({ endedAtMs, ...log }) => (
-    <Banner
-      key={log.id}
-      severity="critical"
-      title={t('writeFailed.title')}
-      text={t(endedAtMs === null ? 'writeFailed.running' : 'writeFailed.ended')}
-      action={
-        endedAtMs === null
-          ? undefined
-          : {
-              label: t('writeFailed.copy'),
-              onPress: () => copyText(formatCodeReport({ ...log, endedAtMs })),
-            }
-      }
-    />
-  ));
+  const banner = { severity: 'critical', title: t('writeFailed.title') } as const;
+  return failedLogs.map((log) =>
+    hasEnded(log) ? (
+      <Banner
+        key={log.id}
+        {...banner}
+        text={t('writeFailed.ended')}
+        action={{ label: t('writeFailed.copy'), onPress: () => copyText(formatCodeReport(log)) }}
+      />
+    ) : (
+      <Banner key={log.id} {...banner} text={t('writeFailed.running')} />
+    ),
+  );
 }
 
 export function useHasNotificationNotice(): boolean {

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { PatientGroup } from '@/domain/cpr/code-log';
+import { PATIENT_GROUPS } from '@/domain/cpr/code-log';
 import { describeChildAdrenaline } from '@/domain/cpr/doses';
 import { formatQuantity } from '@/domain/numbers/format-number';
 import { Banner } from '@/ui/banner';
@@ -24,12 +24,9 @@ export function GroupControl(): ReactNode {
   const session = useCodeSession();
   const patient = usePatient();
   return (
-    <SegmentedControl<PatientGroup>
+    <SegmentedControl
       label={t('patient.label')}
-      segments={[
-        { value: 'adult', label: t('patient.adult') },
-        { value: 'child', label: t('patient.child') },
-      ]}
+      segments={PATIENT_GROUPS.map((value) => ({ value, label: t(`patient.${value}`) }))}
       selectedValue={patient.group ?? undefined}
       onSelect={(group) => {
         if (group !== patient.group) session.changePatient({ group, weightKg: null });

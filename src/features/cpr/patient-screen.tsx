@@ -1,3 +1,4 @@
+import Syringe from 'lucide-react-native/icons/syringe';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -5,9 +6,9 @@ import { View } from 'react-native';
 import { listDoseRows } from '@/domain/cpr/doses';
 import { readWeight, WEIGHT_RANGE_TEXT } from '@/domain/cpr/weight';
 import { formatTrimmed } from '@/domain/numbers/format-number';
-import { Banner } from '@/ui/banner';
 import { Card } from '@/ui/card';
 import { DetailCard } from '@/ui/detail-card';
+import { EmptyState } from '@/ui/empty-state';
 import { goBack } from '@/ui/go-back';
 import { FieldMessage } from '@/ui/keypad/field-message';
 import { type KeypadInputHandle, KeypadTextInput } from '@/ui/keypad/keypad-text-input';
@@ -24,8 +25,16 @@ import { useCodeSession, usePatient } from './session-context';
 function DoseList(): ReactNode {
   const { t } = useTranslation('cpr');
   const patient = usePatient();
-  if (patient.group === null)
-    return <Banner severity="neutral" text={t('patient.chooseForDoses')} />;
+  if (patient.group === null) {
+    return (
+      <EmptyState
+        icon={Syringe}
+        title={t('patient.unknownTitle')}
+        message={t('patient.unknownMessage')}
+        action={{ label: t('patient.skip'), onPress: goBack }}
+      />
+    );
+  }
   const rows = listDoseRows(patient);
   return (
     <>

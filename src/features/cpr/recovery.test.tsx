@@ -165,7 +165,7 @@ describe('after 30 minutes with no user event', () => {
   test('the old code can continue', async () => {
     await renderIdleCode();
 
-    await pressButton('Continuar esta PCR');
+    await pressButton('É o mesmo paciente');
 
     expect(screen.getByRole('timer')).toHaveTextContent('30:00');
   });
@@ -176,6 +176,6 @@ describe('after 30 minutes with no user event', () => {
     await advanceClock(services, 1800);
 
     expect(screen.getByRole('button', { name: 'Nova PCR' })).toBeVisible();
-    expect(screen.queryByText('Continuar esta PCR')).toBeNull();
+    expect(screen.queryByText('É o mesmo paciente')).toBeNull();
   });
 });

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { getAdrenalineStage, isRhythmCheckDue } from '@/domain/cpr/alerts';
+import { getAdrenalineStage, isRhythmCheckDue, needsAdrenaline } from '@/domain/cpr/alerts';
 import { CPR_STRINGS } from '@/domain/cpr/strings';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
@@ -20,8 +20,7 @@ export function RunningBar(): ReactNode {
   const openTimer = useOpenTimer();
   const stage = useCodeStatus(getAdrenalineStage);
   const isCheckDue = useCodeStatus(isRhythmCheckDue);
-  const adrenalineAlert =
-    (stage === 'due' || stage === 'overdue') && CPR_STRINGS.adrenalineStages[stage];
+  const adrenalineAlert = useCodeStatus(needsAdrenaline) && CPR_STRINGS.adrenalineStages[stage];
   const alertText = isCheckDue ? t('cycle.checkRhythm') : adrenalineAlert;
   return (
     <Pressable
@@ -31,11 +30,15 @@ export function RunningBar(): ReactNode {
     >
       <Icon glyph={alertText ? BellRing : Timer} color={alertText ? 'warning' : 'white'} />
       <View className="flex-1">
-        <Text font="strong" color="white">
+        <Text
+          size={alertText ? 'label' : 'body'}
+          font={alertText ? 'regular' : 'strong'}
+          color="white"
+        >
           {t(stage === 'paused' ? 'runningAfterRosc' : 'running')}
         </Text>
         {alertText && (
-          <Text size="label" color="white">
+          <Text font="strong" color="white">
             {alertText}
           </Text>
         )}

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { isIdle } from '@/domain/cpr/alerts';
 import { isUserEvent } from '@/domain/cpr/code-log';
 import { openNoteEditor } from '@/features/note/note-request';
 import { Button, IconButton } from '@/ui/button';
@@ -20,21 +21,36 @@ import { NotificationNotice, useHasNotificationNotice, WriteFailureNotices } fro
 import { DilutionBanner, PatientRow } from './patient-controls';
 import { RecentEvents } from './recent-events';
 import { RunningHeader } from './running-header';
-import { useCodeSession, useCodeState, usePatient } from './session-context';
+import {
+  useCodeSession,
+  useCodeState,
+  useCodeStatus,
+  useHasFailedWrites,
+  usePatient,
+} from './session-context';
 
 /** On a narrower screen the three chips fit only without the metronome's rate. */
 const FULL_CHIPS_MIN_WIDTH = 380;
 
-/** The clocks go side by side when the banners would push the log under the buttons. */
-function Clocks(): ReactNode {
+/** Whether the full-size clocks would push the log under the buttons. */
+function useNeedsCompactClocks(): boolean {
+  const isShortScreen = useIsShortScreen();
   const hasNotice = useHasNotificationNotice();
+  const hasFailedWrites = useHasFailedWrites();
+  const hasIdleOffer = useCodeStatus(isIdle);
   const hasPromptAndEvents = useCodeState(
     ({ code }) => code !== null && code.log.patient.group !== 'adult' && code.log.events.length > 0,
   );
-  const isCompact = useIsShortScreen() || hasNotice || hasPromptAndEvents;
+  return isShortScreen || hasNotice || hasFailedWrites || hasIdleOffer || hasPromptAndEvents;
+}
+
+function Clocks(): ReactNode {
+  const isCompact = useNeedsCompactClocks();
   return (
-    <View className={`items-center gap-2.5 ${isCompact ? 'flex-row' : ''}`}>
-      <CycleRing isCompact={isCompact} />
+    <View className={`items-center gap-2.5 ${isCompact ? 'flex-row' : 'grow'}`}>
+      <View className={isCompact ? '' : 'grow justify-center'}>
+        <CycleRing isCompact={isCompact} />
+      </View>
       <AdrenalineCard isCompact={isCompact} />
     </View>
   );
@@ -50,7 +66,7 @@ function PatientPrompt(): ReactNode {
 
 /** The notice comes first until there is an event to undo, which must then stay in view. */
 function EventsAndNotice(): ReactNode {
-  const canUndo = useCodeState(({ code }) => code?.log.events.some(isUserEvent));
+  const canUndo = useCodeState(({ code }) => code?.log.events.findLast(isUserEvent) !== undefined);
   return (
     <View className={`gap-2 ${canUndo ? 'flex-col-reverse' : 'flex-col'}`}>
       <NotificationNotice />
@@ -125,7 +141,7 @@ export function RunningScreen({ onEnd }: { onEnd: () => void }): ReactNode {
   return (
     <Screen footer={<EndBar onEnd={onEnd} />}>
       <RunningHeader />
-      <ScreenScrollView contentContainerClassName="gap-2 px-margin pb-1">
+      <ScreenScrollView contentContainerClassName="grow gap-2 px-margin pb-1">
         <Clocks />
         <IdleOffer />
         <WriteFailureNotices />

@@ -33,3 +33,7 @@ export function useIsCodeRunning(): boolean {
 export function usePatient(): Patient {
   return useCodeState(({ code, draftPatient }) => code?.log.patient ?? draftPatient);
 }
+
+export function useHasFailedWrites(): boolean {
+  return useStore(useCodeSession().writer.store, ({ failedLogs }) => failedLogs.length > 0);
+}

@@ -13,7 +13,11 @@ import { isToolEntry, type ToolEntry } from '@/features/catalogue/catalogue-entr
 import { NoteCard } from '@/features/note/note-card';
 import { useAppStorage } from '@/features/shell/app-storage';
 import { useServices } from '@/services/services-context';
-import { deleteCalculation, updateCalculationNote } from '@/storage/saved-calculations';
+import {
+  deleteCalculation,
+  findCalculation,
+  updateCalculationNote,
+} from '@/storage/saved-calculations';
 import { Banner } from '@/ui/banner';
 import { DetailCard } from '@/ui/detail-card';
 import { Icon } from '@/ui/icon';
@@ -22,10 +26,10 @@ import { Screen, ScreenScrollView } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
 import { Text } from '@/ui/text';
 
-import { CalculationLoader } from './calculation-loader';
 import { InputsCard } from './inputs-card';
 import { getToolTitle } from './list-records';
 import { RecordActionBar } from './record-action-bar';
+import { RecordLoader } from './record-loader';
 import { describeSavedDate } from './saved-date';
 
 interface CalculationProps {
@@ -73,7 +77,7 @@ function RecordWarnings({ calculation }: CalculationProps): ReactNode {
         <Banner severity="warning" title={t('formulaChanged')} text={t('detail.reopenToCompare')} />
       )}
       {!(calculation.report && isReopenable(calculation)) && (
-        <Banner severity="warning" text={t('detail.corrupt')} />
+        <Banner severity="warning" text={t('record.corrupt')} />
       )}
     </>
   );
@@ -131,8 +135,9 @@ function CalculationDetails({ calculation }: CalculationProps): ReactNode {
 export function CalculationScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <CalculationLoader
-      calculationId={id}
+    <RecordLoader
+      id={id}
+      findRecord={findCalculation}
       renderScreen={(calculation) => <CalculationDetails calculation={calculation} />}
     />
   );

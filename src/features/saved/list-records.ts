@@ -24,18 +24,17 @@ function describeCalculation(summary: CalculationSummary): SavedRecord {
   };
 }
 
-/** A corrupt row can hold a value of any type in any column. */
 function describeCodeLog(summary: CodeLogSummary): SavedRecord {
   const { title, duration, outcome } = describeCodeLogSummary(summary);
   return {
     href: `/code-log/${encodeURIComponent(summary.id)}`,
     toolId: cprSummary.id,
     title,
-    valueText: Number.isFinite(summary.endedAtMs - summary.startedAtMs) ? duration : '—',
+    valueText: duration,
     remark: outcome,
     severity: 'neutral',
-    note: String(summary.note),
-    createdAtMs: Number.isSafeInteger(summary.startedAtMs) ? summary.startedAtMs : null,
+    note: summary.note,
+    createdAtMs: summary.startedAtMs,
   };
 }
 

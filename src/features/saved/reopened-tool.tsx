@@ -11,9 +11,10 @@ import {
 import type { ToolEntry } from '@/features/catalogue/catalogue-entry';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
 import { ToolScreen } from '@/features/tool/tool-screen';
+import { findCalculation } from '@/storage/saved-calculations';
 import { Banner } from '@/ui/banner';
 
-import { CalculationLoader } from './calculation-loader';
+import { RecordLoader } from './record-loader';
 import { describeSavedDate } from './saved-date';
 
 /** Shows both results when the formula changed, or when they differ for any other reason. */
@@ -63,8 +64,9 @@ export function ReopenedTool({
   calculationId: string;
 }): ReactNode {
   return (
-    <CalculationLoader
-      calculationId={calculationId}
+    <RecordLoader
+      id={calculationId}
+      findRecord={findCalculation}
       renderScreen={(calculation) =>
         calculation.toolId === tool.id && isReopenable(calculation) ? (
           <RestoredTool tool={tool} calculation={calculation} />

@@ -9,7 +9,7 @@ export const cpr = {
   runningAfterRosc: 'RCE · registro aberto',
   cycle: {
     number: 'CICLO {{cycleNumber}}',
-    untilCheck: 'para checar o ritmo',
+    untilCheck: 'para checar o\u00A0ritmo',
     checkRhythm: 'Cheque o ritmo',
     checkRhythmInRing: 'Cheque\no ritmo',
     sinceRosc: 'com pulso',
@@ -28,21 +28,24 @@ export const cpr = {
     label: 'Paciente',
     edit: '{{title}}. Paciente e doses',
     chooseLater: 'Escolha agora ou depois de\u00A0iniciar',
-    chooseForDoses: 'Escolha para ver as doses',
+    chooseForDoses: 'Escolha para ver as\u00A0doses',
+    unknownTitle: 'Adulto ou criança?',
+    unknownMessage: 'Escolha acima para ver as doses e a carga do choque.',
+    skip: 'Escolher depois',
     adult: 'Adulto',
     child: 'Criança',
     weight: 'Peso',
     addWeight: 'Informar peso',
     doses: 'Doses na parada',
     dosesFootnote:
-      'FV ou TV sem pulso: adrenalina após o 2º choque. Assistolia ou AESP: adrenalina o quanto antes, sem choque nem amiodarona.',
+      'FV ou TV sem pulso: adrenalina após o 2º\u00A0choque. Assistolia ou AESP: adrenalina o quanto antes, sem choque nem amiodarona.',
     dilution: 'Dilua a adrenalina: 1\u00A0mL + 9\u00A0mL de SF',
   },
   events: {
     title: 'Linha do tempo',
     recent: 'Últimos eventos',
     showAll: 'Ver linha do tempo',
-    undo: 'Desfazer {{label}}',
+    undo: 'Desfazer o último evento',
   },
   causes: {
     title: '5 Hs e 5 Ts',
@@ -103,10 +106,10 @@ export const cpr = {
   },
   end: {
     open: 'Encerrar e salvar registro',
-    title: 'Encerrar a PCR?',
+    title: 'Encerrar o atendimento?',
     message: 'O cronômetro e os alertas param, e o registro vai para Salvos.',
     confirm: 'Encerrar e salvar',
-    cancel: 'Continuar a PCR',
+    cancel: 'Continuar atendimento',
     saved: 'Registro salvo',
   },
   log: {
@@ -119,10 +122,10 @@ export const cpr = {
   idle: {
     title: 'É outro paciente?',
     message:
-      'Nada foi registrado nesta PCR há 30 minutos ou mais. “Nova PCR” salva este registro e começa outro do zero.',
+      'Este registro está sem novos eventos há 30\u00A0minutos ou mais. “Nova PCR” o envia para Salvos e começa outro.',
     shortMessage: 'Salve este registro e comece outro.',
     confirm: 'Nova PCR',
-    cancel: 'Continuar esta PCR',
+    cancel: 'É o mesmo paciente',
   },
   writeFailed: {
     title: 'Registro ainda não gravado',
@@ -136,11 +139,11 @@ export const cpr = {
     allow: 'Permitir notificações',
     openSettings: 'Abrir configurações',
     tapForSettings: 'Toque para ativar as notificações.',
-    scheduleFailed: 'O agendamento falhou. Fique no app.',
+    scheduleFailed: 'As notificações falharam. Fique no app.',
   },
   exactAlarms: {
-    title: 'Alertas de PCR pontuais',
-    subtitle: 'Permita o Ábaco em “Alarmes e lembretes”, ou o Android pode atrasá-los fora do app.',
+    title: 'Alertas de PCR sem atraso',
+    subtitle: 'Ative o Ábaco em “Alarmes e lembretes” do Android',
   },
   channels: { cycle: 'PCR: fim do ciclo', adrenaline: 'PCR: adrenalina' },
   settingsFailed: 'Não foi possível abrir as configurações do aparelho.',

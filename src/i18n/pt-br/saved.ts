@@ -2,11 +2,11 @@ export const saved = {
   title: 'Salvos',
   savedAt: 'Cálculo salvo em {{date}}, às {{time}}',
   emptyTitle: 'Nenhum cálculo salvo',
-  emptyMessage: 'Toque em “Salvar cálculo” em qualquer ferramenta para guardá-lo aqui.',
+  emptyMessage: 'Toque em “Salvar cálculo” em qualquer ferramenta para guardar o resultado aqui.',
   loadFailedTitle: 'Não foi possível ler os registros',
   loadFailedMessage: 'Nada foi apagado. As calculadoras continuam funcionando.',
   unavailableMessage:
-    'Nada foi apagado. Abra o Ábaco de novo; se o erro continuar, atualize-o ou libere espaço no aparelho.',
+    'Nada foi apagado. Feche e abra o Ábaco. Se o erro continuar, atualize o app ou libere espaço no aparelho.',
   listLabel: 'Registros salvos',
   searchPlaceholder: 'Buscar por nota ou ferramenta',
   noMatchTitle: 'Nenhum registro encontrado',
@@ -45,10 +45,10 @@ export const saved = {
     reopenToCompare: 'Toque em “Reabrir” para comparar com o resultado atual.',
     unknownTool:
       'Esta versão do Ábaco não tem essa ferramenta, por isso o cálculo não pode ser reaberto.',
-    corrupt: 'Parte deste registro está danificada. Aqui aparece o que foi possível ler.',
     deleteTitle: 'Excluir este cálculo?',
   },
   record: {
+    corrupt: 'Parte deste registro está danificada. Aqui aparece o que foi possível ler.',
     addNote: 'Adicionar nota',
     editNote: 'Editar nota',
     copy: 'Copiar registro',

@@ -3,29 +3,30 @@ import BookmarkX from 'lucide-react-native/icons/bookmark-x';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { StoredCalculation } from '@/domain/tool/saved-calculation';
 import { useStoredQuery } from '@/features/shell/use-stored-query';
 import type { Database } from '@/storage/database';
-import { findCalculation } from '@/storage/saved-calculations';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
 
 import { ReadFailure } from './read-failure';
 
-interface CalculationLoaderProps {
-  calculationId: string;
-  renderScreen(calculation: StoredCalculation): ReactNode;
+interface RecordLoaderProps<StoredRecord> {
+  id: string;
+  /** Must be stable. */
+  findRecord(database: Database, id: string): Promise<StoredRecord | null>;
+  renderScreen(record: StoredRecord): ReactNode;
 }
 
-/** Reads a saved calculation for renderScreen, or shows why it could not. */
-export function CalculationLoader({
-  calculationId,
+/** Reads a saved calculation or CPR log for renderScreen, or shows why it could not. */
+export function RecordLoader<StoredRecord>({
+  id,
+  findRecord,
   renderScreen,
-}: CalculationLoaderProps): ReactNode {
+}: RecordLoaderProps<StoredRecord>): ReactNode {
   const { t } = useTranslation('saved');
-  const [query, reloadCalculation] = useStoredQuery(
-    useCallback((database: Database) => findCalculation(database, calculationId), [calculationId]),
+  const [query, reloadRecord] = useStoredQuery(
+    useCallback((database: Database) => findRecord(database, id), [findRecord, id]),
   );
   if (query.status === 'loaded' && query.data) return renderScreen(query.data);
   if (query.status === 'pending') return null;
@@ -33,7 +34,7 @@ export function CalculationLoader({
     <Screen>
       <ScreenHeader title={t('title')} />
       {query.status === 'failed' ? (
-        <ReadFailure onRetry={reloadCalculation} />
+        <ReadFailure onRetry={reloadRecord} />
       ) : (
         <EmptyState
           icon={BookmarkX}
