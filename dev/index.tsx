@@ -6,8 +6,9 @@ import { Platform } from 'react-native';
 import { Root } from '@/root';
 import { createPhoneServices } from '@/services/phone-services';
 
+import { createCrashStandIns } from './crash-stand-ins';
 import { createLabelStandIns } from './label-stand-ins';
-import { createPreviewAlertServices } from './preview-alerts';
+import { createNotificationStandIns } from './notification-stand-ins';
 import { createStorageStandIns } from './storage-stand-ins';
 
 const phoneServices = createPhoneServices();
@@ -15,7 +16,8 @@ const services = {
   ...phoneServices,
   ...createStorageStandIns(phoneServices),
   ...createLabelStandIns(),
-  ...(Platform.OS === 'web' && createPreviewAlertServices()),
+  ...createCrashStandIns(),
+  ...(Platform.OS === 'web' && createNotificationStandIns()),
 };
 
 registerRootComponent(() => <Root services={services} />);

@@ -1,5 +1,3 @@
-import { getLinkingURL } from 'expo-linking';
-
 import { MINUTE_MS } from '@/domain/cpr/duration';
 import type { SavedCalculation } from '@/domain/tool/saved-calculation';
 import { ldlTool } from '@/domain/tools/ldl';
@@ -11,6 +9,7 @@ import { createDatabase, type SqlExecutor } from '@/storage/database';
 import { migrateDatabase } from '@/storage/migrations';
 import { countCalculations, insertCalculation } from '@/storage/saved-calculations';
 
+import { getLaunchParameter } from './launch-parameter';
 import { createSampleCalculation, createSampleCodeLog } from './sample-records';
 
 const NOTES = [
@@ -41,7 +40,7 @@ async function insertSampleRows(database: SqlExecutor, rowCount: number): Promis
   await writeCodeLog(database, createSampleCodeLog(nowMs - 2.5 * ROW_INTERVAL_MS));
 }
 
-/** Inserts a row of an earlier formula, a row of an unknown tool, and a corrupt row. */
+/** Inserts a row of an earlier formula, a row of an unknown tool, and a corrupt row of each kind. */
 async function insertFaultyRows(database: SqlExecutor): Promise<void> {
   const sample = createSampleCalculation(ldlTool, Date.now());
   const faults: Partial<SavedCalculation>[] = [
@@ -58,25 +57,37 @@ async function insertFaultyRows(database: SqlExecutor): Promise<void> {
   await database.runStatement(
     "UPDATE saved_calculations SET inputs = '{', report = '{', created_at = '' WHERE id = 'corrupt'",
   );
+  await writeCodeLog(database, { ...createSampleCodeLog(Date.now()), id: 'corrupt' });
+  await database.runStatement("UPDATE code_logs SET events = '{' WHERE id = 'corrupt'");
+}
+
+/** Adds rows only to a database without calculations. A fault lasts until the next launch. */
+async function applyScenario(database: SqlExecutor, scenario: string): Promise<void> {
+  if (scenario === 'readonly') return database.runStatement('PRAGMA query_only = ON');
+  // A temporary table hides the stored table of the same name.
+  if (scenario === 'unreadable')
+    return database.runStatement('CREATE TEMP TABLE saved_calculations (id)');
+  if ((await countCalculations(database)) > 0) return;
+  return scenario === 'faulty'
+    ? insertFaultyRows(database)
+    : insertSampleRows(database, Number(scenario));
 }
 
 /**
  * Prepares the database as the `storage` parameter of the launch URL asks: a number of sample rows,
- * `faulty` or `unavailable`. A database that already holds calculations gains no rows.
+ * `faulty`, `readonly`, `unreadable` or `unavailable`.
  */
 export function createStorageStandIns({ openSqlite }: Services): Partial<Services> {
-  const scenario = getLinkingURL()?.match(/[?&]storage=(\d+|faulty|unavailable)/)?.[1];
+  const scenario = getLaunchParameter('storage');
   if (!scenario) return {};
   return {
     async openSqlite() {
       if (scenario === 'unavailable') throw new Error('The launch URL has storage=unavailable');
       const connection = await openSqlite();
       await migrateDatabase(connection);
-      await createDatabase(connection).runTransaction(async (transaction) => {
-        if ((await countCalculations(transaction)) > 0) return;
-        if (scenario === 'faulty') await insertFaultyRows(transaction);
-        else await insertSampleRows(transaction, Number(scenario));
-      });
+      await createDatabase(connection).runTransaction((transaction) =>
+        applyScenario(transaction, scenario),
+      );
       return connection;
     },
   };

@@ -5,7 +5,7 @@ import { openApp } from './open-app';
 
 const START_MS = Date.parse('2027-01-08T09:41:00-03:00');
 
-/** Fixes the page's clock at elapsedSeconds after the start of the code. Timers keep running. */
+/** Fixes the page's clock at elapsedSeconds after 08/01/2027 09:41. Timers keep running. */
 export function setElapsedSeconds(page: Page, elapsedSeconds: number): Promise<void> {
   return page.clock.setFixedTime(START_MS + elapsedSeconds * 1000);
 }

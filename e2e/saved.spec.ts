@@ -13,7 +13,7 @@ test('scrolling Salvos reaches the records beyond its first page', async ({ page
     await expect(page.getByText('2 de janeiro de 2027', { exact: true })).toBeInViewport({
       timeout: 500,
     });
-  }).toPass({ timeout: 30_000 });
+  }).toPass({ intervals: [100] });
 });
 
 test('the note and its button fit above the keyboard of a small phone', async ({ page }) => {

@@ -1,6 +1,6 @@
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
-import { getButton, getField } from '../actions';
+import { fillFields, getButton, getField } from '../actions';
 import { openApp } from '../open-app';
 import { captureScreen } from './capture';
 
@@ -33,6 +33,8 @@ test('saved calculation', async ({ page }) => {
 test('saved faulty rows', async ({ page }) => {
   await openApp(page, '/saved?storage=faulty');
   await captureScreen(page, 'faulty-list');
+  await openApp(page, '/code-log/corrupt');
+  await captureScreen(page, 'faulty-code-log');
   for (const id of ['corrupt', 'unknown', 'missing', 'outdated']) {
     await openApp(page, `/calculation/${id}`);
     await captureScreen(page, `faulty-${id}`);
@@ -48,4 +50,28 @@ test('saved storage unavailable', async ({ page }) => {
   await captureScreen(page, 'unavailable-2-home');
   await page.getByRole('tab', { name: 'Salvos' }).click();
   await captureScreen(page, 'unavailable-3-saved');
+});
+
+test('saved failures', async ({ page }) => {
+  await openApp(page, '/saved?storage=unreadable');
+  await getButton(page, 'Tentar de novo').waitFor();
+  await captureScreen(page, 'saved-failure-1-read');
+  await openApp(page, '/tool/ldl?storage=readonly');
+  await fillFields(page, { 'Colesterol total': '220', HDL: '45', Triglicérides: '180' });
+  await getButton(page, 'Salvar cálculo').click();
+  await getButton(page, 'Salvar').click();
+  await page.getByText(/^Não foi possível salvar/).waitFor();
+  await captureScreen(page, 'saved-failure-2-write');
+});
+
+test('saved calculation kinds', async ({ page }) => {
+  for (const [name, query] of Object.entries({ checklist: 'alvarado', tape: 'broselow' })) {
+    await openApp(page, '/saved?storage=35');
+    await page.getByRole('searchbox').fill(query);
+    const rows = page.getByRole('group', { name: 'Registros salvos' }).getByRole('button');
+    await expect(rows).toHaveCount(1);
+    await rows.click();
+    await getButton(page, 'Reabrir').waitFor();
+    await captureScreen(page, `calculation-${name}`);
+  }
 });

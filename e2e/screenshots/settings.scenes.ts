@@ -21,3 +21,21 @@ test('settings', async ({ page }) => {
   await captureScreen(page, 'about-1-top');
   await captureScreen(page, 'about-2-sources', page.getByText('Fontes dos dados'));
 });
+
+test('settings on Android', async ({ page }) => {
+  await openApp(page, '/settings?exactAlarms=on');
+  await captureScreen(
+    page,
+    'settings-4-exact-alarms',
+    page.getByRole('heading', { name: 'Aparelho' }),
+  );
+});
+
+test('error boundaries', async ({ page }) => {
+  for (const [name, path] of Object.entries({ screen: '/vitals', root: '/cpr' })) {
+    await openApp(page, `${path}?crash=on`);
+    await getButton(page, 'Iniciar').click();
+    await getButton(page, 'Tentar de novo').waitFor();
+    await captureScreen(page, `crash-${name}`);
+  }
+});
