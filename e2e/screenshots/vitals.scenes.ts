@@ -38,6 +38,7 @@ test('vitals', async ({ page }) => {
   await selectOption(page, '6 a 11 anos');
   await countBeats(page, 24);
   await advanceCount(page, 0, 12);
+  await getButton(page, TAP_AREA_NAME).blur();
   await captureScreen(page, 'vitals-2-counting');
   await advanceCount(page, 12, 18);
   await expect(getResultCard(page)).toContainText('96bpm');

@@ -30,7 +30,7 @@ function EntryText({ rowIndex }: { rowIndex: number }): ReactNode {
       <Text font="mono" color="muted">
         {formatDuration(entry.elapsedMs)}
       </Text>
-      <Text numberOfLines={2} className="flex-1 px-2.5 py-2">
+      <Text numberOfLines={2} className="my-2 flex-1 px-2.5">
         {entry.label}
       </Text>
     </>
