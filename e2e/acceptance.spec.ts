@@ -5,6 +5,7 @@ import { getChart, plotOneYearOldBoy } from './chart-actions';
 import { setElapsedSeconds, startCode } from './cpr-actions';
 import { getLookupField, getLookupRows } from './lookup-actions';
 import { openApp } from './open-app';
+import { waitForWrites } from './wait-for-writes';
 
 /** The preview's AppState follows the document's visibility. */
 async function setVisibility(page: Page, visibilityState: DocumentVisibilityState): Promise<void> {
@@ -183,9 +184,7 @@ test('12: a starred tool is first in Favoritos after a restart', async ({ page }
     await getButton(page, 'Adicionar aos favoritos').click();
     await getButton(page, 'Voltar').click();
   }
-  // Reads queue behind writes, so a loaded Salvos tab shows that the star has been committed.
-  await page.getByRole('tab', { name: 'Salvos' }).click();
-  await page.getByText('Nenhum cálculo salvo').waitFor();
+  await waitForWrites(page);
 
   await openApp(page);
 

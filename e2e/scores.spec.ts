@@ -1,8 +1,8 @@
 import { expect, type Locator, type Page, test } from '@playwright/test';
 
 import { getButton, getResultCard } from './actions';
+import { DEVICES, emulateDevice } from './devices';
 import { openApp } from './open-app';
-import { DEVICES } from './screenshots/capture';
 
 const GLASGOW_ITEMS = ['Abertura ocular', 'Resposta verbal', 'Resposta motora'];
 const NIHSS_ITEM_NUMBERS = '1a 1b 1c 2 3 4 5a 5b 6a 6b 7 8 9 10 11'.split(' ');
@@ -22,13 +22,9 @@ async function answerNihss(page: Page): Promise<void> {
   }
 }
 
-for (const { insets, ...viewport } of DEVICES) {
-  test.describe(`${viewport.width}×${viewport.height}`, () => {
-    test.use({ viewport });
-    test.beforeEach(async ({ page }) => {
-      const devTools = await page.context().newCDPSession(page);
-      await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    });
+for (const device of DEVICES) {
+  test.describe(`${device.viewport.width}×${device.viewport.height}`, () => {
+    test.beforeEach(({ page }) => emulateDevice(page, device));
 
     for (const { answers, expectedText } of [
       { answers: ['Espontânea', 'Orientada', 'Obedece a comandos'], expectedText: '15de 15' },

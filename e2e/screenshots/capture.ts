@@ -1,11 +1,8 @@
 import { expect, type Locator, type Page, test } from '@playwright/test';
 
 import { listSeriousViolations } from '../accessibility';
+import { DEVICES, emulateDevice } from '../devices';
 
-export const DEVICES = [
-  { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
-  { width: 360, height: 640, insets: { top: 24, bottom: 0 } },
-];
 /** Longer than the app's longest animation. */
 const SETTLE_MS = 400;
 const REPAINT_MS = 120;
@@ -25,10 +22,8 @@ async function auditScreen(page: Page, name: string): Promise<void> {
 }
 
 async function saveScreenshots(page: Page, name: string, scrollTarget?: Locator): Promise<void> {
-  const devTools = await page.context().newCDPSession(page);
-  for (const { width, height, insets } of DEVICES.toReversed()) {
-    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    await page.setViewportSize({ width, height });
+  for (const device of DEVICES.toReversed()) {
+    await emulateDevice(page, device);
     await page.waitForTimeout(SETTLE_MS);
     await scrollTarget?.evaluate((element) => {
       element.style.scrollMarginTop = '26px';
@@ -36,7 +31,9 @@ async function saveScreenshots(page: Page, name: string, scrollTarget?: Locator)
     });
     for (const colorScheme of COLOR_SCHEMES) {
       await applyScheme(page, colorScheme);
-      await page.screenshot({ path: `screenshots/${name}.${width}-${colorScheme}.png` });
+      await page.screenshot({
+        path: `screenshots/${name}.${device.viewport.width}-${colorScheme}.png`,
+      });
     }
   }
 }

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { enterText, getResultCard, pressButton, selectOption } from '@test/actions';
+import { getResultCard, pressButton, searchTools, selectOption } from '@test/actions';
 import { flushUpdates, renderApp } from '@test/render-app';
 
 const ITEM_NUMBERS = Array.from({ length: 26 }, (_, index) => index + 1);
@@ -14,7 +14,7 @@ async function rateItems(itemNumbers: number[], ratingLabel: string) {
 test.each(['SNAP-4', 'tdah'])('a search for "%s" finds it', async (query) => {
   await renderApp();
 
-  await enterText('Buscar escore, fórmula ou sigla', query);
+  await searchTools(query);
 
   expect(screen.getByText('Triagem de TDAH e de oposição')).toBeVisible();
 });

@@ -5,6 +5,7 @@ import { ldlDefinition } from '@/domain/tools/ldl/definition';
 import {
   enterText,
   fillFields,
+  fillLipidPanel,
   getResultCard,
   pressButton,
   saveCalculation,
@@ -15,7 +16,7 @@ import { renderApp, restartApp } from '@test/render-app';
 
 async function renderFilledTool() {
   const services = await renderApp('/tool/ldl');
-  await fillFields({ 'Colesterol total': '220', HDL: '45', Triglicérides: '180' });
+  await fillLipidPanel();
   return services;
 }
 

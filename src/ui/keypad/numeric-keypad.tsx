@@ -90,7 +90,7 @@ export function NumericKeypad({
           <Icon glyph={ChevronDown} size={22} />
         </Pressable>
         <Pressable role="button" onPress={onSubmit} className={`${KEY_CLASSES} flex-1 bg-primary`}>
-          <Text font="strong" color="onPrimary">
+          <Text size="caption" font="strong" color="onPrimary">
             {t(hasNextField ? 'keypad.next' : 'keypad.done')}
           </Text>
         </Pressable>
