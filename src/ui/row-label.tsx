@@ -3,6 +3,9 @@ import { View } from 'react-native';
 
 import { Text } from './text';
 
+/** The longest one-word label still fits beside a field on a narrow phone. */
+const MAX_LABEL_FONT_SCALE = 1.2;
+
 /** The title and caption of a card row. It takes the width that the row's control leaves. */
 export const RowLabel = memo(function RowLabel({
   label,
@@ -13,7 +16,7 @@ export const RowLabel = memo(function RowLabel({
 }) {
   return (
     <View className="shrink grow">
-      <Text size="row" font="strong">
+      <Text size="row" font="strong" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
         {label}
       </Text>
       {caption ? (

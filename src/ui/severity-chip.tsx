@@ -4,6 +4,7 @@ import type { Severity } from '@/domain/tool/bands';
 
 import { Text } from './text';
 import { useColors } from './theme';
+import { MAX_TIGHT_FONT_SCALE } from './tokens';
 
 interface SeverityChipProps {
   label: string;
@@ -24,7 +25,8 @@ export const SeverityChip = memo(function SeverityChip({
       font="strong"
       color={severity ? `${severity}Text` : 'resultText'}
       numberOfLines={2}
-      className={`shrink rounded-field border text-center ${isSmall ? 'px-2 py-px' : 'px-2.5 py-[3px]'}`}
+      maxFontSizeMultiplier={MAX_TIGHT_FONT_SCALE}
+      className={`min-w-0 shrink rounded-field border text-center ${isSmall ? 'px-2 py-px' : 'px-2.5 py-[3px]'}`}
       style={{
         backgroundColor: severity ? colors[`${severity}Fill`] : colors.whiteOverlay,
         borderColor: severity === 'neutral' ? colors.border : 'transparent',

@@ -118,6 +118,8 @@ export const SHADOWS = {
 
 export const SCREEN_MARGIN = 18;
 export const MAX_FONT_SCALE = 1.3;
+/** For text in a width so tight that a larger scale would hide or break a word. */
+export const MAX_TIGHT_FONT_SCALE = 1.1;
 export const DURATIONS_MS = { press: 120, expand: 180, sheet: 260 };
 
 /** Turns a token name into its class name: `surfaceAlt` is `surface-alt`. */

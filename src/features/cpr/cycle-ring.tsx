@@ -49,13 +49,13 @@ export function CycleRing({ isCompact }: { isCompact: boolean }): ReactNode {
       fraction={phase === 'rosc' ? 1 : clockMs / CYCLE_MS}
     >
       <View accessible className="items-center">
-        <Text size="label" font="strong" color={textColor} allowFontScaling={false}>
+        <Text size="label" font="strong" color={textColor} maxFontSizeMultiplier={1}>
           {phase === 'rosc' ? t('rosc.title') : t('cycle.number', { cycleNumber })}
         </Text>
         <Text
           font={isCheckDue ? 'display' : 'monoStrong'}
           className="text-center"
-          allowFontScaling={false}
+          maxFontSizeMultiplier={1}
           style={{ fontSize, lineHeight: fontSize * 1.2 }}
         >
           {isCheckDue ? t('cycle.checkRhythmInRing') : clockText}
@@ -64,7 +64,7 @@ export function CycleRing({ isCompact }: { isCompact: boolean }): ReactNode {
           size={isCompact ? 'label' : 'caption'}
           font={isCheckDue ? 'monoStrong' : 'regular'}
           color={textColor}
-          allowFontScaling={false}
+          maxFontSizeMultiplier={1}
           className={isCompact ? 'max-w-[80px] text-center' : ''}
         >
           {isCheckDue ? clockText : clockCaption}

@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import { SeverityChip } from '@/ui/severity-chip';
 import { Text, type TextProps, type TextSize } from '@/ui/text';
+import { MAX_TIGHT_FONT_SCALE } from '@/ui/tokens';
 
 import { CardContentContext } from './card-content';
 import { useCardColors, useExtraLineCount } from './card-frame';
 
-const MAX_LENGTH_BY_SIZE = { result: 8, title: 10 };
+const MAX_LENGTH_BY_SIZE = { result: 7, title: 10 };
 
 function getValueSize(valueText: string): TextSize {
   if (valueText.length <= MAX_LENGTH_BY_SIZE.result) return 'result';
@@ -28,6 +29,7 @@ export function CardTitle(): ReactNode {
       size="label"
       font="strong"
       numberOfLines={1}
+      maxFontSizeMultiplier={MAX_TIGHT_FONT_SCALE}
       className="shrink tracking-[0.4px]"
       colorValue={useCardColors(colors).textMuted}
     >

@@ -6,6 +6,7 @@ import { formatSignedTrimmed } from '@/domain/numbers/format-number';
 import type { ChoiceInput, Option } from '@/domain/tool/inputs';
 import { RowLabel } from '@/ui/row-label';
 import { type Segment, SegmentedControl } from '@/ui/segmented-control';
+import { useFontScale } from '@/ui/use-font-scale';
 
 import { ChoiceRows, CollapsibleChoice } from './choice-rows';
 import { HeadingRow } from './section-heading';
@@ -48,7 +49,9 @@ export function ChoiceField({
     />
   );
 
-  switch (input.layout) {
+  // Enlarged text leaves no room for a label beside the control.
+  const layout = useFontScale() > 1 && input.layout === 'inline' ? 'stacked' : input.layout;
+  switch (layout) {
     case 'switch':
       return control;
     case 'heading':

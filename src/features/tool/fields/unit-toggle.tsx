@@ -38,7 +38,7 @@ export const UnitToggle = memo(function UnitToggle({
       onPress={() => session.changeUnit(inputKey, nextUnit.label)}
       className="min-w-11 flex-row items-center justify-end gap-0.5 self-stretch px-1.5 active:opacity-50"
     >
-      <Text size="caption" font="strong" color="primary">
+      <Text size="caption" font="strong" color="primary" maxFontSizeMultiplier={1}>
         {unit.label}
       </Text>
       <Icon glyph={ChevronsUpDown} size={13} color="primary" />
