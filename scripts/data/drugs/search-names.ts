@@ -8,18 +8,17 @@ import type { SynonymRow } from './read-listings';
 import { type IndexedAlias, packIndex } from '../lookups/pack-index';
 import { foldWords } from '../lookups/spelling';
 
-/** A drug with this many listings is in wide use, and so precedes rarer ones. */
+/** A drug with this many listings is in wide use. */
 const COMMON_LISTING_COUNT = 15;
 
 function isCombination({ name }: GroupedDrug): boolean {
   return name.includes(INGREDIENT_SEPARATOR);
 }
 
-/** Single ingredients precede combinations; then generic names precede the other names. */
+/** In order of weight: single ingredients first, generic names first, common drugs first. */
 function findGroup(drug: GroupedDrug, isAlias: boolean): number {
-  const firstGroup = isCombination(drug) ? 3 : 0;
-  if (isAlias) return firstGroup + 2;
-  return drug.listingCount >= COMMON_LISTING_COUNT ? firstGroup : firstGroup + 1;
+  const isRare = drug.listingCount < COMMON_LISTING_COUNT;
+  return (isCombination(drug) ? 4 : 0) + (isAlias ? 2 : 0) + (isRare ? 1 : 0);
 }
 
 /** Matches whole words, so that "epinefrina" is not found in "norepinefrina". */

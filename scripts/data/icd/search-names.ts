@@ -35,6 +35,20 @@ const TITLE_PATTERNS_BY_WORD = {
   coração: /cardíac/i,
   fígado: /hepátic/i,
   pulmão: /pulmonar|pulmões/i,
+  cesárea: /cesariana/i,
+  abortamento: /aborto/i,
+  neonatal: /recém-nascido/i,
+  RN: /recém-nascido|neonatal/i,
+  sangramento: /hemorragia/i,
+  hemorragia: /sangramento/i,
+  mordida: /mordedura/i,
+  cachorro: / cão\b/i,
+  corte: /^ferimento/i,
+  tonsilite: /\bamigdalite/i,
+  rinossinusite: /\bsinusite/i,
+  sinusite: /rinossinusite/i,
+  estágio: /estádio/i,
+  dores: /\bdor\b/i,
 };
 
 /**

@@ -2,9 +2,15 @@ import { ALIAS_KINDS, type PackedIndex } from '@/data/lookups/lookup-tables';
 import { groupBy } from '@/domain/lookups/group-by';
 import { toCodeCell } from '@/domain/search/code-column';
 import { findCorrections, isSpellingVariant } from '@/domain/search/correct-typo';
-import { MAX_NAME_COUNT } from '@/domain/search/find-names';
+import { findNames, MAX_NAME_COUNT } from '@/domain/search/find-names';
 import { extractKeywords } from '@/domain/search/normalize-text';
-import { openSearchIndex, ROLE_COUNT, WORD_ROLES } from '@/domain/search/search-index';
+import {
+  FIRST_PAGE_SIZE,
+  openSearchIndex,
+  ROLE_COUNT,
+  type SearchIndex,
+  WORD_ROLES,
+} from '@/domain/search/search-index';
 
 import { packDigits, packLists, packTexts } from './pack-columns';
 
@@ -29,6 +35,7 @@ interface IndexContent {
 
 /** No query is long enough to equal a name with more words. */
 const MAX_WORD_COUNT = 50;
+const WORD_CHARACTERS = 'abcdefghijklmnopqrstuvwxyz0123456789';
 
 interface Posting {
   word: string;
@@ -76,7 +83,19 @@ function packNames(
     aliasLinks: packLists(
       aliases.map(({ rowIndex, kind }) => [rowIndex, ALIAS_KINDS.indexOf(kind)]),
     ),
+    firstPages: [],
   };
+}
+
+function listFirstPages(index: SearchIndex): PackedIndex['firstPages'] {
+  return [...WORD_CHARACTERS].map((character) => {
+    const nameIndexes = findNames(index, [character]);
+    return {
+      character,
+      matchCount: nameIndexes.length,
+      nameIndexes: nameIndexes.slice(0, FIRST_PAGE_SIZE),
+    };
+  });
 }
 
 /**
@@ -89,5 +108,5 @@ export function packIndex(content: IndexContent, referenceTexts: readonly string
     const [correction] = findCorrections(index, [word]);
     return correction && !isSpellingVariant(word, correction.word);
   });
-  return packNames(content, lookAlikeWords);
+  return { ...packNames(content, lookAlikeWords), firstPages: listFirstPages(index) };
 }

@@ -30,6 +30,8 @@ export interface PackedIndex {
   aliasTexts: PackedTexts;
   /** For each alias, its row and its index in ALIAS_KINDS. */
   aliasLinks: PackedLists;
+  /** One character matches up to half of a table, so the build ranks its first page of names. */
+  firstPages: { character: string; matchCount: number; nameIndexes: number[] }[];
 }
 
 export type IcdVersion = 'cid10' | 'cid11';

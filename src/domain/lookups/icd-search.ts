@@ -1,7 +1,14 @@
 import type { IcdVersion } from '@/data/lookups/lookup-tables';
 import { findRowsByCodePrefix } from '@/domain/search/code-column';
+import { findNames } from '@/domain/search/find-names';
+import { extractKeywords, findSpelling } from '@/domain/search/normalize-text';
 import type { Match } from '@/domain/search/search-index';
-import { type SearchResult, searchTable } from '@/domain/search/search-table';
+import {
+  NO_MATCHES,
+  searchCorrectedWords,
+  type SearchResult,
+  searchWords,
+} from '@/domain/search/search-table';
 
 import { findIcdRowIndex, formatCode, openIcdRows, splitCluster } from './icd-rows';
 
@@ -11,6 +18,14 @@ const SPACED_CID10_CATEGORY = /^\s*([a-z])[\s.-]+(?=\d)/i;
 const CID10_SEPARATOR = /\b([a-z]\d\d)[\s.,-]+(?=\d\b)/gi;
 const CID11_SEPARATOR = /\b([a-z\d][a-z]\d[a-z\d])[.,](?=[a-z\d])/gi;
 const CID10_CODE_PREFIX = /^[a-z]\d{1,3}$/;
+/** What a medical record adds to a diagnosis that is not yet certain. */
+const UNCERTAINTY_MARK = /^\s*(hd[: ]|suspeita de |prov[aá]vel )| a( esclarecer|\/e)\b/gi;
+/** A stem of at least four letters, then a common adjective suffix, gender and number. */
+const INFLECTED_WORD = /^([a-z]{4,}?)(?:ic|ad|ari)?[aeio]+[ls]?$/;
+/** Bounds the work on a long query that has no match. */
+const MAX_IGNORED_WORD_COUNT = 3;
+/** Words with more matches, such as "síndrome" or "dor", do not name a diagnosis. */
+const MAX_DIAGNOSIS_MATCH_COUNT = 100;
 
 /** Makes one word of each code in query: "CID J 18,9" is "J189". */
 function joinCodes(query: string): string {
@@ -21,11 +36,31 @@ function joinCodes(query: string): string {
     .replace(CID11_SEPARATOR, '$1');
 }
 
-/** Lists the CID-11 rows to which WHO maps the CID-10 codes that start with codePrefix. */
-function listEquivalents(codePrefix: string): Match[] {
+/** Stems let "convulsão febril" find "Convulsões febris". */
+function searchPhrase(version: IcdVersion, words: readonly string[]): SearchResult | undefined {
+  const rows = openIcdRows(version);
+  const stems = words.map((word) => word.replace(INFLECTED_WORD, '$1'));
+  return searchWords(rows, words) ?? searchWords(rows, stems) ?? searchCorrectedWords(rows, words);
+}
+
+/** A diagnosis ends with its qualifiers, which the titles often lack: "entorse de tornozelo direito". */
+function searchLeadingWords(version: IcdVersion, query: string): SearchResult {
+  const words = extractKeywords(query);
+  const minWordCount = Math.max(1, words.length - MAX_IGNORED_WORD_COUNT);
+  for (let wordCount = words.length - 1; wordCount >= minWordCount; wordCount--) {
+    const result = searchPhrase(version, words.slice(0, wordCount));
+    if (!result) continue;
+    const ignoredWords = words.slice(wordCount).map((word) => findSpelling(query, word) ?? word);
+    return result.matchCount > MAX_DIAGNOSIS_MATCH_COUNT ? NO_MATCHES : { ...result, ignoredWords };
+  }
+  return NO_MATCHES;
+}
+
+/** Lists the CID-11 rows to which WHO maps the CID-10 rows at sourceIndexes. */
+function listEquivalents(sourceIndexes: readonly number[]): Match[] {
   const cid10 = openIcdRows('cid10');
   const sourcesByTarget = new Map<string, Set<string>>();
-  for (const sourceIndex of findRowsByCodePrefix(cid10.index.codes, codePrefix)) {
+  for (const sourceIndex of sourceIndexes) {
     for (const cluster of cid10.readEquivalents(sourceIndex)) {
       const [target = ''] = splitCluster(cluster);
       const sources = sourcesByTarget.get(target) ?? new Set();
@@ -41,18 +76,37 @@ function listEquivalents(codePrefix: string): Match[] {
   }));
 }
 
-export function searchIcd(version: IcdVersion, query: string): SearchResult {
-  const result = searchTable(openIcdRows(version), joinCodes(query));
-  const codePrefix = result.queryWords.join(' ');
-  if (version === 'cid10' || !CID10_CODE_PREFIX.test(codePrefix)) return result;
-  // "C3" or "T4" more likely names a protein or a vertebra than ten CID-10 categories.
-  if (codePrefix.length < 3 && result.matchCount > 0) return result;
-
-  const equivalents = listEquivalents(codePrefix);
+function prependEquivalents(result: SearchResult, sourceIndexes: readonly number[]): SearchResult {
+  const equivalents = listEquivalents(sourceIndexes);
   return {
     ...result,
     matchCount: equivalents.length + result.matchCount,
     readMatch: (position) =>
       equivalents[position] ?? result.readMatch(position - equivalents.length),
   };
+}
+
+/** Finds the CID-10 rows of a code or, when CID-11 has no match, of a name such as "fibromialgia". */
+function findCid10Sources(words: readonly string[], hasCid11Match: boolean): number[] {
+  const { index } = openIcdRows('cid10');
+  const codePrefix = words.join(' ');
+  if (CID10_CODE_PREFIX.test(codePrefix)) {
+    // "C3" or "T4" more likely names a protein or a vertebra than ten CID-10 categories.
+    return codePrefix.length < 3 && hasCid11Match
+      ? []
+      : findRowsByCodePrefix(index.codes, codePrefix);
+  }
+  const nameIndexes = hasCid11Match ? [] : findNames(index, words);
+  return nameIndexes.length > MAX_DIAGNOSIS_MATCH_COUNT ? [] : nameIndexes.map(index.getRowIndex);
+}
+
+export function searchIcd(version: IcdVersion, typedQuery: string): SearchResult {
+  const query = joinCodes(typedQuery).replace(UNCERTAINTY_MARK, '');
+  const words = extractKeywords(query);
+  const ownResult = searchPhrase(version, words) ?? { ...NO_MATCHES, queryWords: words };
+  const result =
+    version === 'cid11'
+      ? prependEquivalents(ownResult, findCid10Sources(words, ownResult.matchCount > 0))
+      : ownResult;
+  return result.matchCount > 0 ? result : searchLeadingWords(version, query);
 }

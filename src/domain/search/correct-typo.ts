@@ -1,5 +1,5 @@
 import { findNames } from './find-names';
-import { findLowerBound, type SearchIndex } from './search-index';
+import { findCompletion, type SearchIndex } from './search-index';
 
 export interface Correction {
   /** The word that replaced the mistyped one. */
@@ -25,11 +25,6 @@ function listEdits(word: string): string[] {
     for (const letter of ALPHABET) edits.push(head + letter + rest, head + letter + tail);
   }
   return edits;
-}
-
-function findCompletion({ words }: SearchIndex, prefix: string): string | undefined {
-  const word = words[findLowerBound(words, prefix)];
-  return word?.startsWith(prefix) ? word : undefined;
 }
 
 /** Drops what spellings of one word differ in: its ending, silent and doubled letters, weak vowels. */

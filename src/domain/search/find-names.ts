@@ -17,8 +17,8 @@ const BY_CONTEXT = 8;
 const BY_CODE_LETTERS = 16;
 
 // A rank is a sum of penalties, each larger than all of those after it and the name's word count.
-const NOT_CODE_PENALTY = 8192;
-const NOT_EXACT_PENALTY = 4096;
+const NOT_CODE_PENALTY = 16_384;
+const NOT_EXACT_PENALTY = 8192;
 const GROUP_PENALTY = 512;
 const CONTEXT_PENALTY = 256;
 const PREFIX_PENALTY = 128;

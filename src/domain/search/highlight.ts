@@ -1,15 +1,13 @@
 import { canBeCode } from './code-column';
-import { tokenizeText } from './normalize-text';
+import { foldText, WRITTEN_WORD } from './normalize-text';
 
 export interface TextSegment {
   text: string;
   isMatch: boolean;
 }
 
-const WORD = /[A-Za-z0-9À-ÖØ-öø-ɏ]+/g;
-
 function measureMatch(word: string, queryWords: readonly string[]): number {
-  const foldedWord = tokenizeText(word).join('');
+  const foldedWord = foldText(word);
   const matchingWords = queryWords.filter((queryWord) => foldedWord.startsWith(queryWord));
   return Math.max(0, ...matchingWords.map(({ length }) => length));
 }
@@ -18,7 +16,9 @@ function measureMatch(word: string, queryWords: readonly string[]): number {
 export function highlightText(text: string, queryWords: readonly string[]): TextSegment[] {
   const segments: TextSegment[] = [];
   let endOffset = 0;
-  for (const { 0: word, index: offset } of queryWords.length > 0 ? text.matchAll(WORD) : []) {
+  for (const { 0: word, index: offset } of queryWords.length > 0
+    ? text.matchAll(WRITTEN_WORD)
+    : []) {
     const matchLength = measureMatch(word, queryWords);
     if (matchLength === 0) continue;
     segments.push(
@@ -34,7 +34,7 @@ export function highlightText(text: string, queryWords: readonly string[]): Text
 /** As highlightText, for a code whose dot queryWords lack. */
 export function highlightCode(code: string, queryWords: readonly string[]): TextSegment[] {
   const codeWords = queryWords.filter((word) => canBeCode(word, queryWords.length));
-  const matchLength = measureMatch(code, codeWords);
+  const matchLength = measureMatch(code.replace('.', ''), codeWords);
   const endOffset = code.slice(0, matchLength).includes('.') ? matchLength + 1 : matchLength;
   return [
     { text: code.slice(0, endOffset), isMatch: true },

@@ -14,6 +14,23 @@ export function tokenizeText(text: string): string[] {
   return foldText(text).match(/[a-z0-9]+/g) ?? [];
 }
 
+/** Tells whether each of prefixes starts one of words. */
+export function hasEveryPrefix(words: readonly string[], prefixes: readonly string[]): boolean {
+  return prefixes.every((prefix) => words.some((word) => word.startsWith(prefix)));
+}
+
+/** A word before folding: letters, with or without accents, and digits. */
+export const WRITTEN_WORD = /[A-Za-z0-9À-ÖØ-öø-ɏ]+/g;
+
+/** Returns, in lower case and with its accents, the word of text that is or starts with prefix. */
+export function findSpelling(text: string, prefix: string): string | undefined {
+  const words = text.toLowerCase().match(WRITTEN_WORD);
+  return (
+    words?.find((word) => foldText(word) === prefix) ??
+    words?.find((word) => foldText(word).startsWith(prefix))
+  );
+}
+
 /** "a", "e", "com" and "sem" are not among them: they tell one diagnosis from another. */
 const STOP_WORD = /^(de|d[ao]s?|n[ao]s?|em|ou|por|pel[ao]|para)$/;
 

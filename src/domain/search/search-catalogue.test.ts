@@ -6,7 +6,7 @@ const searchCatalogue = createCatalogueSearch([
     title: 'CHA₂DS₂-VASc',
     shortTitle: 'CHA₂DS₂-VASc',
     subtitle: 'Risco de AVC',
-    synonyms: ['chads'],
+    synonyms: ['chads', 'embolia'],
   },
   {
     id: 'ckd',
@@ -38,6 +38,10 @@ test.each([
 
 test('ranks an exact synonym above a word of a subtitle', () => {
   expect(searchCatalogue('avc').map(({ id }) => id)).toEqual(['nihss', 'chads']);
+});
+
+test('ranks the start of a title word above the start of a synonym', () => {
+  expect(searchCatalogue('e').map(({ id }) => id)).toEqual(['ckd', 'chads']);
 });
 
 test('finds nothing for punctuation alone', () => {

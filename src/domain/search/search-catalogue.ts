@@ -1,12 +1,13 @@
 import type { ToolSummary } from '@/domain/tool/summary';
 
-import { tokenizeText } from './normalize-text';
+import { hasEveryPrefix, tokenizeText } from './normalize-text';
 
 interface IndexedTool<Entry> {
   entry: Entry;
   /** The title and each synonym with their words joined, so that "ckdepi" finds "CKD-EPI". */
   joinedTitle: string;
   joinedSynonyms: string[];
+  titleWords: string[];
   words: string[];
 }
 
@@ -18,6 +19,7 @@ function indexTool<Entry extends ToolSummary>(entry: Entry): IndexedTool<Entry> 
     entry,
     joinedTitle: tokenizeText(entry.title).join(''),
     joinedSynonyms: synonyms.map((synonym) => tokenizeText(synonym).join('')),
+    titleWords: tokenizeText(entry.title),
     words: tokenizeText([entry.title, entry.subtitle, ...synonyms].join(' ')),
   };
 }
@@ -28,8 +30,9 @@ function rankMatch<Entry>(tool: IndexedTool<Entry>, queryWords: string[]): numbe
   return [
     tool.joinedTitle === joinedQuery || tool.joinedSynonyms.includes(joinedQuery),
     tool.joinedTitle.startsWith(joinedQuery),
+    hasEveryPrefix(tool.titleWords, queryWords),
     tool.joinedSynonyms.some((synonym) => synonym.startsWith(joinedQuery)),
-    queryWords.every((queryWord) => tool.words.some((word) => word.startsWith(queryWord))),
+    hasEveryPrefix(tool.words, queryWords),
     joinedQuery.length >= MIN_INFIX_LENGTH && tool.joinedTitle.includes(joinedQuery),
   ].indexOf(true);
 }

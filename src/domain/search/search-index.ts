@@ -10,7 +10,10 @@ export const WORD_ROLES = { first: 0, later: 1, context: 2 };
 export const ROLE_COUNT = 3;
 
 /** Names in this group come last even when they equal the query. */
-export const LAST_GROUP = 7;
+export const LAST_GROUP = 8;
+
+/** How many rows a list reads before the user scrolls it. */
+export const FIRST_PAGE_SIZE = 20;
 
 /** Another name by which a row was found. */
 export interface Alias {
@@ -23,7 +26,10 @@ export interface Match {
   alias?: Alias;
 }
 
-export interface SearchIndex extends Pick<PackedIndex, 'codes' | 'groups' | 'wordCounts'> {
+export interface SearchIndex extends Pick<
+  PackedIndex,
+  'codes' | 'groups' | 'wordCounts' | 'firstPages'
+> {
   words: string[];
   rowCount: number;
   readPostings: Column<number[]>;
@@ -38,6 +44,7 @@ export function openSearchIndex(packedIndex: PackedIndex, rowCount: number): Sea
     codes: packedIndex.codes,
     groups: packedIndex.groups,
     wordCounts: packedIndex.wordCounts,
+    firstPages: packedIndex.firstPages,
     words: packedIndex.words.split(' '),
     rowCount,
     readPostings: openLists(packedIndex.postings),
@@ -62,4 +69,10 @@ export function findLowerBound(sortedWords: readonly string[], word: string): nu
     else highIndex = middleIndex;
   }
   return lowIndex;
+}
+
+/** Returns the first indexed word that starts with prefix. */
+export function findCompletion({ words }: SearchIndex, prefix: string): string | undefined {
+  const word = words[findLowerBound(words, prefix)];
+  return word?.startsWith(prefix) ? word : undefined;
 }

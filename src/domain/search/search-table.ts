@@ -1,8 +1,7 @@
 import { type Correction, findCorrections } from './correct-typo';
 import { findNames } from './find-names';
-import { highlightText } from './highlight';
-import { extractKeywords, tokenizeText } from './normalize-text';
-import type { Match, SearchIndex } from './search-index';
+import { findSpelling, hasEveryPrefix, tokenizeText } from './normalize-text';
+import { findCompletion, type Match, type SearchIndex } from './search-index';
 
 export interface SearchableTable {
   index: SearchIndex;
@@ -19,53 +18,65 @@ export interface SearchResult {
   queryWords: readonly string[];
   /** The word that was searched in place of a mistyped one. */
   correctedWord?: string;
+  /** The last words of the query, as typed, when only those before them have a match. */
+  ignoredWords?: string[];
   /** The queries that a mistyped one may have meant, when none was chosen. */
   suggestions?: string[];
 }
 
-function hasEveryWord(name: string, queryWords: readonly string[]): boolean {
-  const nameWords = tokenizeText(name);
-  return queryWords.every((queryWord) => nameWords.some((word) => word.startsWith(queryWord)));
+export const NO_MATCHES: SearchResult = {
+  matchCount: 0,
+  queryWords: [],
+  readMatch(position) {
+    throw new RangeError(`position must be below the matchCount of 0, received ${position}`);
+  },
+};
+
+/** A correction has no accents and may be only the start of a word, so its best match spells it. */
+function spellWord(table: SearchableTable, { word, nameIndexes }: Correction): string {
+  const { rowIndex, alias } = table.index.readMatch(nameIndexes[0] ?? 0);
+  const names = `${alias?.text ?? ''} ${table.readName(rowIndex)}`;
+  return findSpelling(names, word) ?? findCompletion(table.index, word) ?? word;
 }
 
-function createResult(
+function spellQuery(table: SearchableTable, correction: Correction): string {
+  return correction.queryWords.map((word) => spellWord(table, { ...correction, word })).join(' ');
+}
+
+/** Searches table for queryWords; undefined when nothing matches. */
+export function searchWords(
   { index, readName }: SearchableTable,
   queryWords: readonly string[],
-  nameIndexes: readonly number[],
-): SearchResult {
+): SearchResult | undefined {
+  const firstPage = index.firstPages.find(({ character }) => character === queryWords.join());
+  let nameIndexes = firstPage?.nameIndexes ?? findNames(index, queryWords);
+  if (nameIndexes.length === 0) return undefined;
   return {
-    matchCount: nameIndexes.length,
+    matchCount: firstPage?.matchCount ?? nameIndexes.length,
     queryWords,
     readMatch(position) {
+      if (position >= nameIndexes.length) nameIndexes = findNames(index, queryWords);
       const { rowIndex, alias } = index.readMatch(nameIndexes[position] ?? 0);
       // An alias only explains a match that the row's own name does not.
-      return alias && !hasEveryWord(readName(rowIndex), queryWords)
+      return alias && !hasEveryPrefix(tokenizeText(readName(rowIndex)), queryWords)
         ? { rowIndex, alias }
         : { rowIndex };
     },
   };
 }
 
-/** The index has no accents, so the word takes its spelling from its best match. */
-function spellWord(table: SearchableTable, { word, nameIndexes }: Correction): string {
-  const { rowIndex, alias } = table.index.readMatch(nameIndexes[0] ?? 0);
-  const segments = highlightText(alias?.text ?? table.readName(rowIndex), [word]);
-  return segments.find(({ isMatch }) => isMatch)?.text.toLowerCase() ?? word;
-}
-
-/** Searches table for query and, when nothing matches, for query with one letter changed. */
-export function searchTable(table: SearchableTable, query: string): SearchResult {
-  const queryWords = extractKeywords(query);
-  const result = createResult(table, queryWords, findNames(table.index, queryWords));
-  if (result.matchCount > 0) return result;
-
+/** Searches table for queryWords with one letter changed; undefined when no change gives a match. */
+export function searchCorrectedWords(
+  table: SearchableTable,
+  queryWords: readonly string[],
+): SearchResult | undefined {
   const corrections = findCorrections(table.index, queryWords);
   const [correction] = corrections;
-  if (!correction) return result;
-  if (corrections.length > 1 && table.onAmbiguousTypo === 'suggest')
-    return { ...result, suggestions: corrections.map((each) => each.queryWords.join(' ')) };
-  return {
-    ...createResult(table, correction.queryWords, correction.nameIndexes),
-    correctedWord: spellWord(table, correction),
-  };
+  if (!correction) return undefined;
+  if (table.onAmbiguousTypo === 'suggest') {
+    const suggestions = [...new Set(corrections.map((each) => spellQuery(table, each)))];
+    if (suggestions.length > 1) return { ...NO_MATCHES, suggestions };
+  }
+  const result = searchWords(table, correction.queryWords);
+  return result && { ...result, correctedWord: spellWord(table, correction) };
 }

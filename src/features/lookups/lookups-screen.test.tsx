@@ -33,6 +33,7 @@ test('a letter lists its drugs', async () => {
 
 test.each([
   ['pnemonia', /resultados para “pneumonia”/],
+  ['lombalgia mecânica', /resultados sem “mecânica”/],
   ['?!', 'Digite letras ou números'],
   ['a'.repeat(101), 'Busca longa demais'],
   ['xyzzy', 'Nenhum resultado'],

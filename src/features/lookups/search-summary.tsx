@@ -47,7 +47,7 @@ function NoResults({ lookupId, result, onChangeQuery }: SearchSummaryProps): Rea
 /** Says what a search found, and how it read the query if not literally. */
 export function SearchSummary(props: SearchSummaryProps): ReactNode {
   const { t } = useTranslation('lookups');
-  const { rowCount, correctedWord, readRow } = props.result;
+  const { rowCount, correctedWord, ignoredWords = [], readRow } = props.result;
   if (rowCount === 0) return <NoResults {...props} />;
   const isDrug = props.lookupId === 'drugs';
   return (
@@ -59,6 +59,9 @@ export function SearchSummary(props: SearchSummaryProps): ReactNode {
           text={t('corrected', { word: correctedWord })}
         />
       ) : null}
+      {ignoredWords.length > 0 && (
+        <Banner severity="neutral" text={t('ignoredWords', { words: ignoredWords.join(' ') })} />
+      )}
       {readRow(0).alias?.kind === 'equivalent' && (
         <Banner severity="neutral" text={t('equivalentsNotice')} />
       )}

@@ -21,8 +21,9 @@ export const lookups = {
     equivalent: 'Na CID-10: ',
   },
   equivalentsNotice:
-    'Esse código é da CID-10. A lista mostra seus equivalentes na CID-11, segundo a OMS.',
+    'Encontrado na CID-10. A lista mostra os equivalentes na CID-11, segundo a OMS.',
   corrected: 'Nada com essa grafia. Mostrando resultados para “{{word}}”.',
+  ignoredWords: 'Nada com todas as palavras. Mostrando resultados sem “{{words}}”.',
   correctedDrugTitle: 'Confira o nome do medicamento',
   suggestionsTitle: 'Qual destes você procura?',
   suggestionsMessage: 'Nada com essa grafia, e há mais de um nome parecido.',
