@@ -9,6 +9,7 @@ const PATHS_BY_SCENE = {
   code: '/lookups?table=cid10&query=J18',
   equivalents: '/lookups?table=cid11&query=I21',
   typo: '/lookups?table=cid10&query=pnemonia',
+  'ignored-words': '/lookups?table=cid10&query=entorse de tornozelo direito',
   'no-words': '/lookups?table=cid10&query=...',
   'drugs-a-z': '/lookups?table=drugs',
   brand: '/lookups?table=drugs&query=busco',

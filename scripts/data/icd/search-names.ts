@@ -18,6 +18,8 @@ export interface Synonym {
 /** Synonyms name common conditions, so their matches precede those of titles. */
 const SYNONYM_GROUP = 0;
 const TITLE_GROUP = 1;
+/** CID-11's supplementary chapter 26, whose codes start with S. */
+const TRADITIONAL_MEDICINE_GROUP = 2;
 /** A name of one or two words, followed by a mark of the code for when nothing more is known. */
 const UNSPECIFIED_TITLE =
   /^([^\s,]+(?: [^\s,]+)?),? (?:não especificad[oa]s?|sem (?:outra )?especificação)$/;
@@ -88,6 +90,8 @@ export function packIcdIndex(
     // Chapters and blocks are browsed, not searched.
     if (!code) return { text: '', group: TITLE_GROUP };
     if (isExtensionCode(version, code)) return { text: title, group: LAST_GROUP };
+    if (version === 'cid11' && code.startsWith('S'))
+      return { text: title, group: TRADITIONAL_MEDICINE_GROUP };
     const inheritedTerms = synonyms.filter((synonym) => code.startsWith(synonym.code));
     const everydayWords = Object.entries(TITLE_PATTERNS_BY_WORD)
       .filter(([, pattern]) => pattern.test(title))

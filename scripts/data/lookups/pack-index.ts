@@ -36,6 +36,7 @@ interface IndexContent {
 /** No query is long enough to equal a name with more words. */
 const MAX_WORD_COUNT = 50;
 const WORD_CHARACTERS = 'abcdefghijklmnopqrstuvwxyz0123456789';
+const BROAD_MATCH_COUNT = 300;
 
 interface Posting {
   word: string;
@@ -83,19 +84,25 @@ function packNames(
     aliasLinks: packLists(
       aliases.map(({ rowIndex, kind }) => [rowIndex, ALIAS_KINDS.indexOf(kind)]),
     ),
-    firstPages: [],
+    broadPrefixes: '',
+    firstPages: '',
   };
 }
 
-function listFirstPages(index: SearchIndex): PackedIndex['firstPages'] {
-  return [...WORD_CHARACTERS].map((character) => {
-    const nameIndexes = findNames(index, [character]);
-    return {
-      character,
-      matchCount: nameIndexes.length,
-      nameIndexes: nameIndexes.slice(0, FIRST_PAGE_SIZE),
-    };
+function listBroadPrefixes(index: SearchIndex, parentPrefix = ''): string[] {
+  return [...WORD_CHARACTERS]
+    .map((character) => parentPrefix + character)
+    .filter((prefix) => findNames(index, [prefix]).length >= BROAD_MATCH_COUNT)
+    .flatMap((prefix) => [prefix, ...listBroadPrefixes(index, prefix)]);
+}
+
+function packFirstPages(index: SearchIndex): Pick<PackedIndex, 'broadPrefixes' | 'firstPages'> {
+  const prefixes = listBroadPrefixes(index);
+  const pages = prefixes.map((prefix) => {
+    const nameIndexes = findNames(index, [prefix]);
+    return [nameIndexes.length, ...nameIndexes.slice(0, FIRST_PAGE_SIZE)];
   });
+  return { broadPrefixes: prefixes.join(' '), firstPages: packLists(pages) };
 }
 
 /**
@@ -108,5 +115,5 @@ export function packIndex(content: IndexContent, referenceTexts: readonly string
     const [correction] = findCorrections(index, [word]);
     return correction && !isSpellingVariant(word, correction.word);
   });
-  return { ...packNames(content, lookAlikeWords), firstPages: listFirstPages(index) };
+  return { ...packNames(content, lookAlikeWords), ...packFirstPages(index) };
 }

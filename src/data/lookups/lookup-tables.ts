@@ -30,8 +30,10 @@ export interface PackedIndex {
   aliasTexts: PackedTexts;
   /** For each alias, its row and its index in ALIAS_KINDS. */
   aliasLinks: PackedLists;
-  /** One character matches up to half of a table, so the build ranks its first page of names. */
-  firstPages: { character: string; matchCount: number; nameIndexes: number[] }[];
+  /** The one-word queries with so many matches that the build ranks them, separated by spaces. */
+  broadPrefixes: string;
+  /** For each broad prefix, its match count and then its first page of names. */
+  firstPages: PackedLists;
 }
 
 export type IcdVersion = 'cid10' | 'cid11';

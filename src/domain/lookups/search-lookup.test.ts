@@ -128,7 +128,7 @@ describe('CID-10', () => {
   });
 
   test.each([
-    ['palpitação', 'R00.2'],
+    ['náuseas e vômitos', 'R11'],
     ['convulsão febril', 'R56.0'],
     ['cálculos renais', 'N20.0'],
     ['candidíase vaginal', 'B37.3'],
@@ -199,6 +199,10 @@ describe('CID-11', () => {
     ]);
   });
 
+  test('traditional medicine follows the other stem codes', () => {
+    expect(searchIds('cid11', 'tonsilite').at(-1)).toBe('SL06');
+  });
+
   test('extension codes follow every stem code, even with the exact title', () => {
     const kinds = searchIds('cid11', 'pulmão').map((code) => (code.startsWith('X') ? 'x' : 's'));
 
@@ -210,6 +214,7 @@ describe('CID-11', () => {
     ['TVP', 'BD71'],
     ['FA', 'BC81.3'],
     ['crise hipertensiva', 'BA03'],
+    ['choque séptico', '1G41'],
     ['IAM sem supra', 'BA41.1'],
   ])('"%s" puts %s first', (query, expectedCode) => {
     expect(searchIds('cid11', query, 1)).toEqual([expectedCode]);
@@ -269,6 +274,7 @@ describe('drugs', () => {
     ['losartana 50 mg + hidroclorotiazida 12,5 mg 1x/dia', 'hidroclorotiazida-losartana-potassica'],
     ['paracetamol gts', 'paracetamol'],
     ['dipirona 6/6h se dor ou febre', 'dipirona'],
+    ['vitamina A 1x ao dia', 'palmitato-de-retinol'],
     ['vit C 1 g', 'acido-ascorbico'],
     ['vitamina E 400 UI', 'acetato-de-racealfatocoferol'],
     ['SMX-TMP', 'sulfametoxazol-trimetoprima'],
@@ -323,11 +329,11 @@ test.each([
   expect(searchLookup('cid10', query).rejection).toBe(expectedRejection);
 });
 
-test('the matches of one character are the same within and past their prebuilt first page', () => {
+test('the matches of a broad prefix are the same within and past their prebuilt first page', () => {
   const { index, ids } = openDrugRows();
-  const expectedIds = findNames(index, ['z']).map((nameIndex) => ids[index.getRowIndex(nameIndex)]);
+  const expectedIds = findNames(index, ['c']).map((nameIndex) => ids[index.getRowIndex(nameIndex)]);
 
-  expect(searchIds('drugs', 'z')).toEqual(expectedIds);
+  expect(searchIds('drugs', 'c')).toEqual(expectedIds);
 });
 
 test('any text gives only rows that have a title', () => {

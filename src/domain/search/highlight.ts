@@ -1,7 +1,7 @@
 import { canBeCode } from './code-column';
 import { foldText, WRITTEN_WORD } from './normalize-text';
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }

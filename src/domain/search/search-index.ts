@@ -26,25 +26,25 @@ export interface Match {
   alias?: Alias;
 }
 
-export interface SearchIndex extends Pick<
-  PackedIndex,
-  'codes' | 'groups' | 'wordCounts' | 'firstPages'
-> {
+export interface SearchIndex extends Pick<PackedIndex, 'codes' | 'groups' | 'wordCounts'> {
   words: string[];
   rowCount: number;
   readPostings: Column<number[]>;
   getRowIndex(nameIndex: number): number;
   readMatch(nameIndex: number): Match;
+  /** Undefined unless query is a broad prefix. */
+  readFirstPage(query: string): { matchCount: number; nameIndexes: number[] } | undefined;
 }
 
 export function openSearchIndex(packedIndex: PackedIndex, rowCount: number): SearchIndex {
   const readAliasText = openTexts(packedIndex.aliasTexts);
   const readAliasLink = openLists(packedIndex.aliasLinks);
+  const broadPrefixes = packedIndex.broadPrefixes.split(' ');
+  const readPage = openLists(packedIndex.firstPages);
   return {
     codes: packedIndex.codes,
     groups: packedIndex.groups,
     wordCounts: packedIndex.wordCounts,
-    firstPages: packedIndex.firstPages,
     words: packedIndex.words.split(' '),
     rowCount,
     readPostings: openLists(packedIndex.postings),
@@ -55,6 +55,12 @@ export function openSearchIndex(packedIndex: PackedIndex, rowCount: number): Sea
       const [rowIndex = 0, kindIndex = 0] = readAliasLink(nameIndex - rowCount);
       const kind = ALIAS_KINDS[kindIndex] ?? 'synonym';
       return { rowIndex, alias: { kind, text: readAliasText(nameIndex - rowCount) } };
+    },
+    readFirstPage(query) {
+      const prefixIndex = broadPrefixes.indexOf(query);
+      if (prefixIndex < 0) return undefined;
+      const [matchCount = 0, ...nameIndexes] = readPage(prefixIndex);
+      return { matchCount, nameIndexes };
     },
   };
 }

@@ -48,7 +48,7 @@ export function searchWords(
   { index, readName }: SearchableTable,
   queryWords: readonly string[],
 ): SearchResult | undefined {
-  const firstPage = index.firstPages.find(({ character }) => character === queryWords.join());
+  const firstPage = index.readFirstPage(queryWords.join(' '));
   let nameIndexes = firstPage?.nameIndexes ?? findNames(index, queryWords);
   if (nameIndexes.length === 0) return undefined;
   return {

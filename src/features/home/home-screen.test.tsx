@@ -36,6 +36,24 @@ test('a category chip hides the tools of other categories', async () => {
   expect(screen.queryByText('Queimaduras')).toBeNull();
 });
 
+test('a search hides the categories', async () => {
+  await renderApp();
+
+  await enterText(SEARCH_FIELD, 'ldl');
+
+  expect(screen.queryByText('Categorias')).toBeNull();
+});
+
+test('clearing a search returns to the selected category', async () => {
+  await renderApp();
+  await selectOption('Laboratório');
+  await enterText(SEARCH_FIELD, 'glasgow');
+
+  await enterText(SEARCH_FIELD, '');
+
+  expect(screen.getByRole('radio', { name: 'Laboratório' })).toBeChecked();
+});
+
 test('lists the newest favourite first after a restart', async () => {
   const services = await renderApp('/tool/ldl');
   await pressButton('Adicionar aos favoritos');

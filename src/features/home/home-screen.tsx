@@ -2,6 +2,7 @@ import { memo, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { createCatalogueSearch } from '@/domain/search/search-catalogue';
 import { CATALOGUE } from '@/features/catalogue/catalogue';
 import type { CatalogueEntry } from '@/features/catalogue/catalogue-entry';
 import { usePrefetchFirstPage } from '@/features/saved/first-page';
@@ -43,7 +44,7 @@ const Overview = memo(function Overview({ entries }: { entries: readonly Catalog
   );
 });
 
-export function HomeScreen(): ReactNode {
+function SearchableCatalogue(): ReactNode {
   const { t } = useTranslation('home');
   const [query, setQuery] = useState('');
   const gfrDefault = usePreferences(({ settings }) => settings.gfrDefault);
@@ -54,21 +55,33 @@ export function HomeScreen(): ReactNode {
     ],
     [gfrDefault],
   );
-  usePrefetchFirstPage();
+  const searchCatalogue = useMemo(() => createCatalogueSearch(entries), [entries]);
+  const isSearching = query.trim() !== '';
 
   return (
-    <Screen isTab>
+    <>
       <View className="gap-3.5 px-margin pb-3 pt-3">
         <Brand />
         <SearchField placeholder={t('searchPlaceholder')} query={query} onChangeQuery={setQuery} />
       </View>
-      {query.trim() === '' ? (
+      {/* Hidden and not unmounted, so that neither the first key nor clearing renders its rows. */}
+      <View className={isSearching ? 'hidden' : 'flex-1'}>
         <Overview entries={entries} />
-      ) : (
+      </View>
+      {isSearching && (
         <ScreenScrollView>
-          <SearchResults entries={entries} query={query} />
+          <SearchResults matches={searchCatalogue(query)} query={query} />
         </ScreenScrollView>
       )}
+    </>
+  );
+}
+
+export function HomeScreen(): ReactNode {
+  usePrefetchFirstPage();
+  return (
+    <Screen isTab>
+      <SearchableCatalogue />
     </Screen>
   );
 }

@@ -1,31 +1,29 @@
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useDeferredValue, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createCatalogueSearch } from '@/domain/search/search-catalogue';
 import type { CatalogueEntry } from '@/features/catalogue/catalogue-entry';
 import { LOOKUP_ENTRIES } from '@/features/catalogue/lookup-entries';
 import { Banner } from '@/ui/banner';
 import { CardList } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { SectionLabel } from '@/ui/section-label';
+import { useHasPainted } from '@/ui/use-has-painted';
 
 import { EntryList } from './entry-list';
 
-/** About as many rows as show above the keyboard. The rest follow a frame later. */
+/** About as many rows as show above the keyboard. The rest mount a frame later. */
 const FIRST_FRAME_ROW_COUNT = 4;
 
 interface SearchResultsProps {
-  entries: readonly CatalogueEntry[];
+  matches: readonly CatalogueEntry[];
   query: string;
 }
 
-export function SearchResults({ entries, query }: SearchResultsProps): ReactNode {
+export function SearchResults({ matches, query }: SearchResultsProps): ReactNode {
   const { t } = useTranslation('home');
-  const searchCatalogue = useMemo(() => createCatalogueSearch(entries), [entries]);
-  const matches = searchCatalogue(query);
-  const rowLimit = useDeferredValue(query, '') === query ? undefined : FIRST_FRAME_ROW_COUNT;
+  const rowLimit = useHasPainted() ? undefined : FIRST_FRAME_ROW_COUNT;
 
   if (matches.length === 0) {
     return (

@@ -47,7 +47,7 @@ function DrugScreen({
         </SectionLabel>
         {ingredientCount > 1 && <Banner severity="warning" text={t('drug.strengthOrder')} />}
         {groupPresentations(drug, brand).map((group) => (
-          <FormCard key={group.form} group={group} namesProducts={!brand} />
+          <FormCard key={group.form} group={group} isBrandSelected={brand !== undefined} />
         ))}
         <SourceCredit lookupId="drugs" />
       </ScreenScrollView>

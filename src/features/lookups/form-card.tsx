@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { FormGroup, StrengthVariant } from '@/domain/lookups/drug-detail';
+import type { Product } from '@/domain/lookups/drug-rows';
 import { NO_BREAK_SPACE } from '@/domain/numbers/format-number';
 import { CardList } from '@/ui/card';
 import { Text } from '@/ui/text';
 
-const MAX_NAMED_PRODUCT_COUNT = 3;
+const MAX_NAMED_BRAND_COUNT = 2;
 
 function bindUnits(text: string): string {
   return text.replace(/(\d) (?![+(])/g, `$1${NO_BREAK_SPACE}`);
@@ -15,24 +16,26 @@ function bindUnits(text: string): string {
 
 interface FormCardProps {
   group: FormGroup;
-  /** False while the page shows one brand, whose name each row would repeat. */
-  namesProducts: boolean;
+  /** Leaves out the products, since each row would repeat the selected brand. */
+  isBrandSelected: boolean;
 }
 
 /** The strengths of one dose form. */
-export function FormCard({ group, namesProducts }: FormCardProps): ReactNode {
+export function FormCard({ group, isBrandSelected }: FormCardProps): ReactNode {
   const { t } = useTranslation('lookups');
 
+  function describeProducts(products: readonly Product[]): string[] {
+    const brandNames = products.filter(({ isBrand }) => isBrand).map(({ name }) => name);
+    if (brandNames.length === 0) return [t('drug.unbranded')];
+    const names = brandNames.slice(0, MAX_NAMED_BRAND_COUNT).join(', ');
+    const count = brandNames.length - MAX_NAMED_BRAND_COUNT;
+    const brandText = count > 0 ? t('drug.otherBrands', { names, count }) : names;
+    return brandNames.length < products.length ? [brandText, t('drug.alsoUnbranded')] : [brandText];
+  }
+
   function describeVariant({ route, volumes, products }: StrengthVariant): string {
-    const names = products
-      .slice(0, MAX_NAMED_PRODUCT_COUNT)
-      .map(({ name, isBrand }) => (isBrand ? name : t('drug.unbranded')))
-      .join(', ');
-    const count = products.length - MAX_NAMED_PRODUCT_COUNT;
-    const productText = count > 0 ? t('drug.otherProducts', { names, count }) : names;
-    return [route, bindUnits(volumes.join('; ')), namesProducts && productText]
-      .filter(Boolean)
-      .join(' · ');
+    const productTexts = isBrandSelected ? [] : describeProducts(products);
+    return [route, bindUnits(volumes.join('; ')), ...productTexts].filter(Boolean).join(' · ');
   }
 
   return (

@@ -86,6 +86,7 @@ function CopyBar({ code, title }: { code: string; title: string }): ReactNode {
       />
       <Button
         variant="outline"
+        icon={Copy}
         label={t('icd.copyWithTitle')}
         onPress={() => copyText(`${code} - ${title}`)}
       />

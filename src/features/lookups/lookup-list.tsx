@@ -7,32 +7,32 @@ import {
   useRef,
   useState,
 } from 'react';
-import { View } from 'react-native';
 
 import type { LookupRow, RowList } from '@/domain/lookups/lookup-row';
+import { FIRST_PAGE_SIZE } from '@/domain/search/search-index';
 import { SCREEN_MARGIN } from '@/ui/tokens';
 
 import { LookupRowButton } from './lookup-row-button';
 
-/** FlashList lays out all of its data on each change, so it gets more only as the user scrolls. */
-const FIRST_PAGE_SIZE = 30;
 const SCROLLING_DRAW_DISTANCE = 250;
-const CONTENT_STYLE = { paddingHorizontal: SCREEN_MARGIN };
+const CONTENT_STYLE = { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 40 };
+const GAP = 12;
+const HEADER_STYLE = { gap: GAP, paddingBottom: GAP };
 /** A new search replaces the rows; it does not insert any above the visible ones. */
 const NO_SCROLL_ANCHOR = { disabled: true };
 
 interface LookupListProps {
   rows: RowList;
-  queryWords?: readonly string[];
-  header: ReactNode;
-  footer?: ReactNode;
+  header: ReactElement;
+  footer?: ReactElement;
 }
 
 /** Draws rows as one card between header and footer, all of which scroll together. */
-export function LookupList({ rows, queryWords, header, footer }: LookupListProps): ReactNode {
+export function LookupList({ rows, header, footer }: LookupListProps): ReactNode {
   const listRef = useRef<FlashListRef<LookupRow>>(null);
   const [scrolledPage, setScrolledPage] = useState<{ rows: RowList; size: number }>();
   const hasScrolled = scrolledPage?.rows === rows;
+  // FlashList lays out all of its data on each change, so it gets more only as the user scrolls.
   const listedCount = Math.min(rows.rowCount, hasScrolled ? scrolledPage.size : FIRST_PAGE_SIZE);
   const listedRows = useMemo(
     () => Array.from({ length: listedCount }, (_, position) => rows.readRow(position)),
@@ -43,11 +43,7 @@ export function LookupList({ rows, queryWords, header, footer }: LookupListProps
   function renderRow({ item, index }: ListRenderItemInfo<LookupRow>): ReactElement {
     const topClasses = index === 0 ? 'rounded-t-card' : 'border-t border-border';
     const bottomClasses = index === rows.rowCount - 1 ? 'rounded-b-card' : '';
-    return (
-      <View className={`overflow-hidden bg-surface ${topClasses} ${bottomClasses}`}>
-        <LookupRowButton row={item} queryWords={queryWords} />
-      </View>
-    );
+    return <LookupRowButton row={item} className={`bg-surface ${topClasses} ${bottomClasses}`} />;
   }
 
   return (
@@ -63,8 +59,10 @@ export function LookupList({ rows, queryWords, header, footer }: LookupListProps
       onEndReached={() => {
         if (listedCount < rows.rowCount) setScrolledPage({ rows, size: listedCount * 2 });
       }}
-      ListHeaderComponent={<View className="gap-3 pb-2">{header}</View>}
-      ListFooterComponent={<View className="gap-3 pb-10 pt-2">{footer}</View>}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={HEADER_STYLE}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={{ gap: GAP, paddingTop: rows.rowCount > 0 ? GAP : 0 }}
       contentContainerStyle={CONTENT_STYLE}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listDrugInitials, listDrugsByInitial } from '@/domain/lookups/drug-rows';
@@ -8,6 +8,7 @@ import { searchLookup } from '@/domain/lookups/search-lookup';
 import { Chip, ChipRow } from '@/ui/chip';
 import { SectionLabel } from '@/ui/section-label';
 
+import { QueryWordsContext } from './highlighted-text';
 import { LookupList } from './lookup-list';
 import { SearchSummary } from './search-summary';
 import { SourceCredit } from './source-credit';
@@ -16,6 +17,32 @@ function listBrowsedRows(lookupId: LookupId, drugInitial: string): RowList {
   return lookupId === 'drugs'
     ? listDrugsByInitial(drugInitial)
     : listChildren(openIcdRows(lookupId));
+}
+
+interface DrugInitialsProps {
+  initial: string;
+  drugCount: number;
+  onSelect: (initial: string) => void;
+}
+
+function DrugInitials({ initial, drugCount, onSelect }: DrugInitialsProps): ReactNode {
+  const { t } = useTranslation('lookups');
+  return (
+    <>
+      <ChipRow>
+        {listDrugInitials().map((letter) => (
+          <Chip
+            key={letter}
+            role="radio"
+            label={letter}
+            isSelected={letter === initial}
+            onPress={() => onSelect(letter)}
+          />
+        ))}
+      </ChipRow>
+      <SectionLabel>{t('drugCount', { count: drugCount, initial })}</SectionLabel>
+    </>
+  );
 }
 
 interface LookupResultsProps {
@@ -41,30 +68,28 @@ export const LookupResults = memo(function LookupResults({
     [initial, lookupId, result],
   );
 
-  if (result) {
-    const summary = (
-      <SearchSummary lookupId={lookupId} result={result} onChangeQuery={onChangeQuery} />
-    );
-    return <LookupList rows={rows} queryWords={result.queryWords} header={summary} />;
-  }
-  const header =
+  const browseHeader =
     lookupId === 'drugs' ? (
-      <>
-        <ChipRow>
-          {listDrugInitials().map((letter) => (
-            <Chip
-              key={letter}
-              role="radio"
-              label={letter}
-              isSelected={letter === initial}
-              onPress={() => setInitial(letter)}
-            />
-          ))}
-        </ChipRow>
-        <SectionLabel>{t('drugCount', { count: rows.rowCount, initial })}</SectionLabel>
-      </>
+      <DrugInitials initial={initial} drugCount={rows.rowCount} onSelect={setInitial} />
     ) : (
       <SectionLabel>{t('chapters')}</SectionLabel>
     );
-  return <LookupList rows={rows} header={header} footer={<SourceCredit lookupId={lookupId} />} />;
+  return (
+    <QueryWordsContext value={result?.queryWords ?? []}>
+      {result ? (
+        <LookupList
+          rows={rows}
+          header={
+            <SearchSummary lookupId={lookupId} result={result} onChangeQuery={onChangeQuery} />
+          }
+        />
+      ) : (
+        <LookupList
+          rows={rows}
+          header={browseHeader}
+          footer={<SourceCredit lookupId={lookupId} />}
+        />
+      )}
+    </QueryWordsContext>
+  );
 });

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, View } from 'react-native';
 
 import type { LookupRow } from '@/domain/lookups/lookup-row';
-import { highlightCode, highlightText } from '@/domain/search/highlight';
 import type { Alias } from '@/domain/search/search-index';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
@@ -25,69 +24,71 @@ function openRow({ lookupId, id, alias }: LookupRow): void {
   }
 }
 
-function AliasCaption({
-  alias,
-  queryWords,
-}: {
-  alias: Alias;
-  queryWords: readonly string[];
-}): ReactNode {
-  const { t } = useTranslation('lookups');
+/** Sets the salt in a lighter weight, so that the eye finds the word by which the list is sorted. */
+function DrugName({
+  title,
+  saltPrefixLength = 0,
+}: Pick<LookupRow, 'title' | 'saltPrefixLength'>): ReactNode {
   return (
-    <Text size="caption" color="muted" numberOfLines={2}>
-      {t(`aliases.${alias.kind}`)}
-      <HighlightedText segments={highlightText(alias.text, queryWords)} />
+    <Text font="strong" numberOfLines={MAX_DRUG_NAME_LINES}>
+      {saltPrefixLength > 0 && (
+        <Text>
+          <HighlightedText text={title.slice(0, saltPrefixLength)} />
+        </Text>
+      )}
+      <HighlightedText text={title.slice(saltPrefixLength)} />
     </Text>
   );
 }
+
+const AliasLabel = memo(function AliasLabel({ kind }: Pick<Alias, 'kind'>) {
+  const { t } = useTranslation('lookups');
+  return t(`aliases.${kind}`);
+});
 
 interface LookupRowButtonProps {
   row: LookupRow;
-  queryWords?: readonly string[];
+  className?: string;
 }
 
-/** Sets the salt in a lighter weight, so that the eye finds the word by which the list is sorted. */
-function DrugName({ row, queryWords = [] }: LookupRowButtonProps): ReactNode {
-  const { title, saltPrefixLength = 0 } = row;
-  return (
-    <Text numberOfLines={MAX_DRUG_NAME_LINES}>
-      <HighlightedText segments={highlightText(title.slice(0, saltPrefixLength), queryWords)} />
-      <Text font="strong">
-        <HighlightedText segments={highlightText(title.slice(saltPrefixLength), queryWords)} />
-      </Text>
-    </Text>
-  );
+/** Each search reads its rows anew, so they are compared by value. */
+function arePropsEqual(previous: LookupRowButtonProps, next: LookupRowButtonProps): boolean {
+  return JSON.stringify(previous) === JSON.stringify(next);
 }
 
 /** A card row that opens the detail page of a code or a drug. */
-export function LookupRowButton({ row, queryWords = [] }: LookupRowButtonProps): ReactNode {
+export const LookupRowButton = memo(function LookupRowButton({
+  row,
+  className = '',
+}: LookupRowButtonProps) {
+  const { lookupId, code, title, alias, caption } = row;
   return (
     <Pressable
       role="button"
       onPress={() => openRow(row)}
-      className="min-h-14 flex-row items-center gap-3 px-3.5 py-2.5 active:bg-primary-soft"
+      className={`min-h-14 flex-row items-center gap-3 px-3.5 py-2.5 active:bg-primary-soft ${className}`}
     >
-      {row.code ? (
-        <Text font="monoStrong" className={row.lookupId === 'cid10' ? 'min-w-12' : 'min-w-16'}>
-          <HighlightedText segments={highlightCode(row.code, queryWords)} />
+      {code ? (
+        <Text font="monoStrong" className={lookupId === 'cid10' ? 'min-w-12' : 'min-w-16'}>
+          <HighlightedText text={code} isCode />
         </Text>
       ) : null}
       <View className="flex-1">
-        {row.lookupId === 'drugs' ? (
-          <DrugName row={row} queryWords={queryWords} />
+        {lookupId === 'drugs' ? (
+          <DrugName title={title} saltPrefixLength={row.saltPrefixLength} />
         ) : (
           <Text>
-            <HighlightedText segments={highlightText(row.title, queryWords)} />
+            <HighlightedText text={title} />
           </Text>
         )}
-        {row.alias && <AliasCaption alias={row.alias} queryWords={queryWords} />}
-        {row.caption && !row.alias ? (
+        {alias || caption ? (
           <Text size="caption" color="muted" numberOfLines={2}>
-            {row.caption}
+            {alias ? <AliasLabel kind={alias.kind} /> : caption}
+            {alias && <HighlightedText text={alias.text} />}
           </Text>
         ) : null}
       </View>
       <Icon glyph={ChevronRight} size={18} color="muted" />
     </Pressable>
   );
-}
+}, arePropsEqual);

@@ -15,6 +15,14 @@ test('switching to CID-11 keeps the query and labels the equivalents', async () 
   expect(screen.getByText(/equivalentes na CID-11/)).toBeOnTheScreen();
 });
 
+test('the highlight of a row that stays listed follows the query', async () => {
+  await renderApp('/lookups?table=cid10&query=erisipela');
+
+  await enterText(ICD_FIELD, 'a46 erisi');
+
+  expect(screen.getByText('Erisi')).toBeOnTheScreen();
+});
+
 test('a chapter opens its blocks', async () => {
   await renderApp('/lookups');
 
@@ -95,6 +103,12 @@ test('a combination says that its strengths may not follow the order of its name
   await renderApp('/drug/sulfametoxazol-trimetoprima');
 
   expect(screen.getByText(/ordem do fabricante/)).toBeOnTheScreen();
+});
+
+test('a strength names its brands apart from its unbranded products', async () => {
+  await renderApp('/drug/dipirona');
+
+  expect(screen.getByText('Novalgina, Anador e mais 14 · também sem marca')).toBeOnTheScreen();
 });
 
 test.each(['/icd/cid10?id=J18.7', '/icd/cid12?id=J18', '/drug/unknown', '/label/1?drug=dipirona'])(

@@ -39,11 +39,11 @@ const TableHeader = memo(function TableHeader({ lookupId, onSelect }: TableHeade
   );
 });
 
-export function LookupsScreen(): ReactNode {
+function LookupSearch(): ReactNode {
   const { t } = useTranslation('lookups');
   const { lookupId, query, setLookupId, setQuery } = useLookupState();
   return (
-    <Screen isTab>
+    <>
       <TableHeader lookupId={lookupId} onSelect={setLookupId} />
       <View className="px-margin py-3">
         <SearchField
@@ -55,6 +55,14 @@ export function LookupsScreen(): ReactNode {
       <View role="group" aria-label={t('results')} className="flex-1">
         <LookupResults lookupId={lookupId} query={query.trim()} onChangeQuery={setQuery} />
       </View>
+    </>
+  );
+}
+
+export function LookupsScreen(): ReactNode {
+  return (
+    <Screen isTab>
+      <LookupSearch />
     </Screen>
   );
 }

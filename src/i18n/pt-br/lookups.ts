@@ -50,7 +50,7 @@ export const lookups = {
       'As tabelas da OMS não dão um equivalente exato. Confira o título antes de usar.',
     cluster: 'Em conjunto: {{cluster}}',
     copyCode: 'Copiar código',
-    copyWithTitle: 'Com o título',
+    copyWithTitle: 'Com título',
     notes: {
       laterAddition: 'Código incluído depois da versão 2008. Alguns sistemas ainda não o aceitam.',
       redefined:
@@ -68,7 +68,8 @@ export const lookups = {
     moreBrands: 'Mais {{count}}',
     noBrands: 'Na lista da CMED, só consta sem marca.',
     unbranded: 'Sem marca',
-    otherProducts: '{{names}} e mais {{count}}',
+    alsoUnbranded: 'também sem marca',
+    otherBrands: '{{names}} e mais {{count}}',
     presentations: 'Apresentações',
     brandPresentations: 'Apresentações de {{brand}}',
     unknownForm: 'Forma: consulte a bula',
@@ -90,11 +91,11 @@ export const lookups = {
     slowMessage: 'Verifique a conexão e tente de novo.',
     unavailableTitle: 'Bula indisponível',
     unavailableMessage:
-      'Não foi possível abrir esta bula agora. O restante do aplicativo funciona normalmente.',
+      'Não foi possível abrir esta bula agora. O\u00a0restante do aplicativo funciona normalmente.',
   },
   credits: {
     cid10:
-      'CID-10, versão 2008 (DATASUS), com inclusões posteriores do Ministério da Saúde. © OMS; tradução © CBCD/Faculdade de Saúde Pública da USP.',
+      'CID-10, versão 2008 (DATASUS), com inclusões posteriores do Ministério da Saúde. ©\u00a0OMS; tradução ©\u00a0CBCD/Faculdade de Saúde Pública da USP.',
     cid11:
       'CID-11, edição 2026-01. International Classification of Diseases, Eleventh Revision (ICD-11), World Health Organization (WHO) 2019 https://icd.who.int/browse11. Licensed under the Creative Commons Attribution-NoDerivatives 3.0 IGO licence (CC BY-ND 3.0 IGO).',
     icdSynonyms:
