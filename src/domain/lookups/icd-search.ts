@@ -88,15 +88,14 @@ function prependEquivalents(result: SearchResult, sourceIndexes: readonly number
 
 /** Finds the CID-10 rows of a code or, when CID-11 has no match, of a name such as "fibromialgia". */
 function findCid10Sources(words: readonly string[], hasCid11Match: boolean): number[] {
-  const { index } = openIcdRows('cid10');
   const codePrefix = words.join(' ');
-  if (CID10_CODE_PREFIX.test(codePrefix)) {
-    // "C3" or "T4" more likely names a protein or a vertebra than ten CID-10 categories.
-    return codePrefix.length < 3 && hasCid11Match
-      ? []
-      : findRowsByCodePrefix(index.codes, codePrefix);
-  }
-  const nameIndexes = hasCid11Match ? [] : findNames(index, words);
+  const isCode = CID10_CODE_PREFIX.test(codePrefix);
+  // "C3" or "T4" more likely names a protein or a vertebra than ten CID-10 categories.
+  if (hasCid11Match && (!isCode || codePrefix.length < 3)) return [];
+
+  const { index } = openIcdRows('cid10');
+  if (isCode) return findRowsByCodePrefix(index.codes, codePrefix);
+  const nameIndexes = findNames(index, words);
   return nameIndexes.length > MAX_DIAGNOSIS_MATCH_COUNT ? [] : nameIndexes.map(index.getRowIndex);
 }
 

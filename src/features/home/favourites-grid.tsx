@@ -1,7 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { findEntry } from '@/features/catalogue/catalogue';
 import { openEntry } from '@/features/catalogue/catalogue-entry';
@@ -12,13 +12,17 @@ import { ScalePressable } from '@/ui/scale-pressable';
 import { Text } from '@/ui/text';
 import { useFontScale } from '@/ui/use-font-scale';
 
+/** On a narrower screen, half a row cuts the longest titles at the body size. */
+const MIN_BODY_TITLE_SCREEN_WIDTH = 390;
+
 export function FavouritesGrid(): ReactNode {
   const { t } = useTranslation('home');
   const entries = usePreferences(({ favouriteIds }) => favouriteIds).flatMap(
     (id) => findEntry(id) ?? [],
   );
 
-  const widthClass = useFontScale() > 1 ? 'w-full' : 'w-1/2';
+  const hasTwoColumns = useFontScale() <= 1;
+  const isCompact = useWindowDimensions().width < MIN_BODY_TITLE_SCREEN_WIDTH && hasTwoColumns;
 
   if (entries.length === 0) {
     return (
@@ -36,15 +40,20 @@ export function FavouritesGrid(): ReactNode {
         <ScalePressable
           key={entry.id}
           onPress={() => openEntry(entry)}
-          className={`p-1 ${widthClass}`}
+          className={`p-1 ${hasTwoColumns ? 'w-1/2' : 'w-full'}`}
         >
           <Card className="min-h-16 grow flex-row items-center gap-2 py-2 pl-2.5 pr-1">
             <IconTile glyph={entry.icon} />
             <View className="flex-1">
-              <Text font="strong" numberOfLines={1} className="tracking-[-0.2px]">
+              <Text
+                size={isCompact ? 'caption' : 'body'}
+                font="strong"
+                numberOfLines={1}
+                className="tracking-[-0.2px]"
+              >
                 {entry.shortTitle}
               </Text>
-              <Text size="caption" color="muted" numberOfLines={1}>
+              <Text size={isCompact ? 'label' : 'caption'} color="muted" numberOfLines={1}>
                 {entry.shortSubtitle}
               </Text>
             </View>

@@ -26,11 +26,10 @@ export function FormCard({ group, isBrandSelected }: FormCardProps): ReactNode {
 
   function describeProducts(products: readonly Product[]): string[] {
     const brandNames = products.filter(({ isBrand }) => isBrand).map(({ name }) => name);
-    if (brandNames.length === 0) return [t('drug.unbranded')];
     const names = brandNames.slice(0, MAX_NAMED_BRAND_COUNT).join(', ');
     const count = brandNames.length - MAX_NAMED_BRAND_COUNT;
     const brandText = count > 0 ? t('drug.otherBrands', { names, count }) : names;
-    return brandNames.length < products.length ? [brandText, t('drug.alsoUnbranded')] : [brandText];
+    return brandNames.length < products.length ? [t('drug.unbranded'), brandText] : [brandText];
   }
 
   function describeVariant({ route, volumes, products }: StrengthVariant): string {

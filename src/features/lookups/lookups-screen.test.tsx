@@ -108,7 +108,7 @@ test('a combination says that its strengths may not follow the order of its name
 test('a strength names its brands apart from its unbranded products', async () => {
   await renderApp('/drug/dipirona');
 
-  expect(screen.getByText('Novalgina, Anador e mais 14 · também sem marca')).toBeOnTheScreen();
+  expect(screen.getByText('Sem marca · Novalgina, Anador e mais 14')).toBeOnTheScreen();
 });
 
 test.each(['/icd/cid10?id=J18.7', '/icd/cid12?id=J18', '/drug/unknown', '/label/1?drug=dipirona'])(

@@ -68,7 +68,6 @@ export const lookups = {
     moreBrands: 'Mais {{count}}',
     noBrands: 'Na lista da CMED, só consta sem marca.',
     unbranded: 'Sem marca',
-    alsoUnbranded: 'também sem marca',
     otherBrands: '{{names}} e mais {{count}}',
     presentations: 'Apresentações',
     brandPresentations: 'Apresentações de {{brand}}',
