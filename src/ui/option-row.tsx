@@ -17,7 +17,7 @@ interface OptionRowProps {
   onSelect: (value: string) => void;
 }
 
-/** The tick is two rotated borders, which mount faster than an SVG icon. */
+/** The tick is two rotated borders, which render faster than an SVG icon. */
 const TICK_STYLE = { transform: [{ rotate: '-45deg' }] };
 
 const OptionLabel = memo(function OptionLabel({
@@ -61,12 +61,10 @@ export const OptionRow = memo(function OptionRow({
       className={`flex-row items-center gap-3 px-3.5 active:bg-control ${heightClasses} ${borderClasses} ${isSelected ? 'bg-primary-soft' : 'bg-surface'}`}
     >
       <View className={`h-6 w-6 items-center justify-center border-2 ${shapeClass} ${markClasses}`}>
-        {isSelected && (
-          <View
-            className="-mt-0.5 h-1.5 w-[11px] border-b-2 border-l-2 border-on-primary"
-            style={TICK_STYLE}
-          />
-        )}
+        <View
+          className={`-mt-0.5 h-1.5 w-[11px] border-b-2 border-l-2 ${isSelected ? 'border-on-primary' : 'border-transparent'}`}
+          style={TICK_STYLE}
+        />
       </View>
       <OptionLabel label={label} hint={hint} isDense={isDense} />
       {badge ? <Badge text={badge} isSelected={isSelected} /> : null}

@@ -1,6 +1,6 @@
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type GestureResponderEvent, useWindowDimensions, View } from 'react-native';
+import { type GestureResponderEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Svg } from 'react-native-svg';
 
 import {
@@ -33,6 +33,7 @@ export function BodyFigure({ view }: { view: BodyView }): ReactNode {
     MAX_FIGURE_WIDTH,
   );
   const scale = width / DRAWING_SIZE.width;
+  const size = { width, height: DRAWING_SIZE.height * scale };
 
   function handleRelease({
     nativeEvent: { pageX, pageY, locationX, locationY },
@@ -47,7 +48,7 @@ export function BodyFigure({ view }: { view: BodyView }): ReactNode {
       accessible
       role="img"
       aria-label={t('diagramLabel', { view: t(view) })}
-      style={{ pointerEvents: 'box-only' }}
+      style={{ ...size, pointerEvents: 'box-only' }}
       onStartShouldSetResponder={() => true}
       onResponderGrant={({ nativeEvent }) => {
         touchStartRef.current = { x: nativeEvent.pageX, y: nativeEvent.pageY };
@@ -55,8 +56,8 @@ export function BodyFigure({ view }: { view: BodyView }): ReactNode {
       onResponderRelease={handleRelease}
     >
       <Svg
-        width={width}
-        height={DRAWING_SIZE.height * scale}
+        {...size}
+        style={StyleSheet.absoluteFill}
         viewBox={`0 0 ${DRAWING_SIZE.width} ${DRAWING_SIZE.height}`}
       >
         <FigureLayers view={view} drawing={drawing} />

@@ -1,7 +1,6 @@
-import { type ComponentType, memo, type ReactNode } from 'react';
+import { type ComponentType, memo, type ReactNode, use } from 'react';
 import { View } from 'react-native';
 
-import type { CardColors } from '@/domain/tool/result';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
 
@@ -10,15 +9,14 @@ import { CardFrame, useExtraLineCount } from './card-frame';
 import { CardStatus, CardSummary, CardTitle, CardValue } from './card-parts';
 import { CardScale } from './card-scale';
 
-interface LayoutProps {
-  colors?: CardColors;
+interface AccessoryProps {
   /** A small control at the end of the title line. */
   Accessory?: ComponentType;
 }
 
-const FullLayout = memo(function FullLayout({ colors, Accessory }: LayoutProps) {
+const FullLayout = memo(function FullLayout({ Accessory }: AccessoryProps) {
   return (
-    <CardFrame colors={colors}>
+    <>
       <View className="z-10 -my-3 flex-row items-center justify-between gap-2 py-3">
         <CardTitle />
         {Accessory && <Accessory />}
@@ -29,35 +27,40 @@ const FullLayout = memo(function FullLayout({ colors, Accessory }: LayoutProps) 
       </View>
       <CardSummary />
       <CardScale />
-    </CardFrame>
+    </>
   );
 });
 
-const CompactLayout = memo(function CompactLayout({
-  colors,
-  Accessory,
-  hasValue,
-}: LayoutProps & { hasValue: boolean }) {
+function CompactLayout({ Accessory }: AccessoryProps): ReactNode {
+  const { valueText } = use(CardContentContext);
   return (
-    <CardFrame colors={colors} isCompact>
+    <>
       <View className="flex-1 flex-row items-center justify-between gap-2">
-        {hasValue ? <CardValue /> : <CardSummary />}
-        {hasValue && <CardStatus />}
+        {valueText ? <CardValue /> : <CardSummary />}
+        {valueText ? <CardStatus /> : null}
       </View>
       {Accessory && <Accessory />}
+    </>
+  );
+}
+
+const FramedLayout = memo(function FramedLayout({
+  colors,
+  isCompact,
+  Accessory,
+}: AccessoryProps & Pick<CardContent, 'colors' | 'isCompact'>) {
+  const Layout = isCompact ? CompactLayout : FullLayout;
+  return (
+    <CardFrame colors={colors} isCompact={isCompact}>
+      <Layout Accessory={Accessory} />
     </CardFrame>
   );
 });
 
-export function ResultCard({ Accessory, ...content }: CardContent & LayoutProps): ReactNode {
-  const { colors, valueText, isCompact } = content;
+export function ResultCard({ Accessory, ...content }: CardContent & AccessoryProps): ReactNode {
   return (
     <CardContentContext value={content}>
-      {isCompact ? (
-        <CompactLayout colors={colors} Accessory={Accessory} hasValue={Boolean(valueText)} />
-      ) : (
-        <FullLayout colors={colors} Accessory={Accessory} />
-      )}
+      <FramedLayout colors={content.colors} isCompact={content.isCompact} Accessory={Accessory} />
     </CardContentContext>
   );
 }

@@ -157,8 +157,11 @@ export function KeypadField(props: KeypadFieldProps): ReactNode {
     <View className="gap-1.5 px-3.5 py-2">
       <View className="flex-row items-center gap-2">
         <FieldLabel {...props} />
-        <View className="w-[49%]">
-          <FieldInput {...props} />
+        <View className="h-12 w-[49%]">
+          {/* Out of the flow, so that a key press does not lay out the rest of the form. */}
+          <View className="absolute w-full">
+            <FieldInput {...props} />
+          </View>
         </View>
       </View>
       <FieldFeedback inputKey={props.inputKey} />
