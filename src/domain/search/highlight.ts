@@ -14,11 +14,10 @@ function measureMatch(word: string, queryWords: readonly string[]): number {
 
 /** Splits text so that each start of a word that one of queryWords matches is its own segment. */
 export function highlightText(text: string, queryWords: readonly string[]): TextSegment[] {
+  if (queryWords.length === 0) return [{ text, isMatch: false }];
   const segments: TextSegment[] = [];
   let endOffset = 0;
-  for (const { 0: word, index: offset } of queryWords.length > 0
-    ? text.matchAll(WRITTEN_WORD)
-    : []) {
+  for (const { 0: word, index: offset } of text.matchAll(WRITTEN_WORD)) {
     const matchLength = measureMatch(word, queryWords);
     if (matchLength === 0) continue;
     segments.push(

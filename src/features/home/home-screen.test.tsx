@@ -1,9 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { enterText, pressButton, selectOption } from '@test/actions';
+import { pressButton, selectOption, searchTools } from '@test/actions';
 import { renderApp, restartApp } from '@test/render-app';
-
-const SEARCH_FIELD = 'Buscar escore, fórmula ou sigla';
 
 test('explains how to add the first favourite', async () => {
   await renderApp();
@@ -13,7 +11,7 @@ test('explains how to add the first favourite', async () => {
 
 test('opens a tool that was found by a synonym typed without accents', async () => {
   await renderApp();
-  await enterText(SEARCH_FIELD, ' PERFIL lipidico');
+  await searchTools(' PERFIL lipidico');
 
   await pressButton(/^Colesterol LDL/);
 
@@ -23,7 +21,7 @@ test('opens a tool that was found by a synonym typed without accents', async () 
 test('says when nothing matches', async () => {
   await renderApp();
 
-  await enterText(SEARCH_FIELD, 'xyzzy');
+  await searchTools('xyzzy');
 
   expect(screen.getByText('Nenhuma ferramenta encontrada')).toBeVisible();
 });
@@ -39,7 +37,7 @@ test('a category chip hides the tools of other categories', async () => {
 test('a search hides the categories', async () => {
   await renderApp();
 
-  await enterText(SEARCH_FIELD, 'ldl');
+  await searchTools('ldl');
 
   expect(screen.queryByText('Categorias')).toBeNull();
 });
@@ -47,9 +45,9 @@ test('a search hides the categories', async () => {
 test('clearing a search returns to the selected category', async () => {
   await renderApp();
   await selectOption('Laboratório');
-  await enterText(SEARCH_FIELD, 'glasgow');
+  await searchTools('glasgow');
 
-  await enterText(SEARCH_FIELD, '');
+  await searchTools('');
 
   expect(screen.getByRole('radio', { name: 'Laboratório' })).toBeChecked();
 });

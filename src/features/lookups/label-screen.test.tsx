@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressButton, selectOption } from '@test/actions';
 import { LABEL_PAGE_NAME } from '@test/fake-labels';
 import { createFakeNetwork, createFakeServices } from '@test/fake-services';
-import { renderApp } from '@test/render-app';
+import { advanceTime, renderApp } from '@test/render-app';
 
 async function openDrugOnline() {
   return renderApp(
@@ -17,10 +17,6 @@ async function openLabel(outcome = 'page') {
   services.labels.outcome = outcome;
   await pressButton('Bula online');
   return services;
-}
-
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 test('losing the connection disables the button and says why', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, openTab, pressButton, selectOption } from '@test/actions';
+import { enterText, openTab, pressButton, selectOption, searchTools } from '@test/actions';
 import { renderApp } from '@test/render-app';
 
 const ICD_FIELD = 'Buscar código, doença ou sigla';
@@ -63,7 +63,7 @@ test('choosing one of two look-alike drug names searches for it', async () => {
 
 test('a home search without a match continues in a lookup', async () => {
   await renderApp();
-  await enterText('Buscar escore, fórmula ou sigla', 'novalgina & ?');
+  await searchTools('novalgina & ?');
 
   await pressButton(/^Medicamentos/);
 
@@ -72,7 +72,7 @@ test('a home search without a match continues in a lookup', async () => {
 
 test('a catalogue entry selects its table each time that it is opened', async () => {
   await renderApp();
-  await enterText('Buscar escore, fórmula ou sigla', 'cid 11');
+  await searchTools('cid 11');
   await pressButton(/11ª revisão/);
   await selectOption('Medicamentos');
   await openTab('Ferramentas');

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { ldlDefinition } from '@/domain/tools/ldl/definition';
@@ -12,7 +12,7 @@ import {
   selectOption,
   typeOnKeypad,
 } from '@test/actions';
-import { renderApp, restartApp } from '@test/render-app';
+import { advanceTime, renderApp, restartApp } from '@test/render-app';
 
 async function renderFilledTool() {
   const services = await renderApp('/tool/ldl');
@@ -49,7 +49,7 @@ describe('result card', () => {
   test('announces the result to screen readers', async () => {
     await renderFilledTool();
 
-    act(() => jest.advanceTimersByTime(1000));
+    await advanceTime(1000);
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       '139 mg/dL Limítrofe Martin/Hopkins 143 · Não-HDL 175',

@@ -5,7 +5,7 @@ import { growthDefinition } from './definition';
 export const growthTool: Tool = {
   id: 'growth',
   title: 'Curvas de crescimento OMS',
-  subtitle: 'Escore z e percentil, de 0 a 19 anos',
+  subtitle: 'Escore z e percentil, de 0 a 19\u00A0anos',
   shortTitle: 'Crescimento',
   shortSubtitle: 'Curvas da OMS',
   categories: ['paediatrics'],

@@ -110,3 +110,16 @@ test('names the rater', () => {
     'Professor',
   );
 });
+
+test('the steps add up the ratings of each subscale', () => {
+  const { steps } = getResult(snapDefinition, createEntries(9, '312'));
+
+  expect(steps[1].note.split('\n')).toEqual([
+    'Desatenção:',
+    '0 + 0 + 0 + 0 + 0 + 0 + 0 + 0 + 3 = 3',
+    'Hiperatividade:',
+    '1 + 2 + 0 + 0 + 0 + 0 + 0 + 0 + 0 = 3',
+    'Oposição:',
+    '0 + 0 + 0 + 0 + 0 + 0 + 0 + 0 = 0',
+  ]);
+});

@@ -12,7 +12,6 @@ import {
   type Subscale,
   SUBSCALES,
 } from './calculation';
-import { getItemKey } from './items';
 import { RATER_LABELS, SHORT_SCALE_LABELS } from './strings';
 
 const COLUMN_LABELS = {
@@ -37,35 +36,28 @@ function buildCountStep(score: SnapScore): TextStep {
   };
 }
 
-function buildMeanSteps(
-  subscale: Subscale,
-  itemPoints: readonly number[],
-  score: SnapScore,
-): FormulaStep[] {
+function buildSumStep(itemPoints: readonly number[], score: SnapScore): TextStep {
+  const lines = SUBSCALES.map((subscale) => {
+    const addends = listRatings(subscale, itemPoints).map(({ points }) => points);
+    return `${SHORT_SCALE_LABELS[subscale]}:\n${addends.join(' + ')} = ${score[subscale].sumPoints}`;
+  });
+  return {
+    kind: 'text',
+    title: 'Soma de cada subescala',
+    explanation: 'Somam-se as notas de todos os itens da subescala.',
+    note: lines.join('\n'),
+  };
+}
+
+function buildMeanStep(subscale: Subscale, score: SnapScore): FormulaStep {
   const { sumPoints, meanPoints } = score[subscale];
-  const name = SHORT_SCALE_LABELS[subscale].toLowerCase();
-  const terms = Object.fromEntries(
-    listRatings(subscale, itemPoints).map(({ itemNumber, points }) => [
-      getItemKey(itemNumber),
-      { symbol: `i${itemNumber}`, value: points, isInput: true },
-    ]),
-  );
-  return [
-    {
-      kind: 'formula',
-      title: `Soma dos itens de ${name}`,
-      formula: Object.keys(terms).join(' + '),
-      terms,
-      result: { value: sumPoints, decimals: 0 },
-    },
-    {
-      kind: 'formula',
-      title: `Média de ${name}`,
-      formula: `sumPoints / ${ITEM_RANGES[subscale].itemCount}`,
-      terms: { sumPoints: { symbol: 'soma', value: sumPoints } },
-      result: { value: meanPoints, decimals: 2 },
-    },
-  ];
+  return {
+    kind: 'formula',
+    title: `Média de ${SHORT_SCALE_LABELS[subscale].toLowerCase()}`,
+    formula: `sumPoints / ${ITEM_RANGES[subscale].itemCount}`,
+    terms: { sumPoints: { symbol: 'soma', value: sumPoints } },
+    result: { value: meanPoints, decimals: 2 },
+  };
 }
 
 function buildCombinedStep({ inattention, hyperactivity, combined }: SnapScore): FormulaStep {
@@ -94,7 +86,8 @@ export function buildSnapSteps(
 ): Step[] {
   return [
     buildCountStep(score),
-    ...SUBSCALES.flatMap((subscale) => buildMeanSteps(subscale, itemPoints, score)),
+    buildSumStep(itemPoints, score),
+    ...SUBSCALES.map((subscale) => buildMeanStep(subscale, score)),
     buildCombinedStep(score),
     {
       kind: 'table',
