@@ -156,5 +156,6 @@ export const fentonDefinition: ToolDefinition<typeof fentonInputs, PointsByMeasu
     lengthCm: '41',
     headCircumferenceCm: '29,5',
   },
+  buildPreview: () => ({ unit: FENTON_STRINGS.percentileUnit }),
   buildResult,
 };
