@@ -52,7 +52,7 @@ function Quantity({ valueText, unit, size }: QuantityProps): ReactNode {
         {valueText}
       </CardText>
       {unit ? (
-        <CardText size="caption" colorValue={colors.textMuted}>
+        <CardText size="caption" maxFontSizeMultiplier={1} colorValue={colors.textMuted}>
           {unit}
         </CardText>
       ) : null}
