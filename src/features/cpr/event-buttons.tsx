@@ -6,14 +6,13 @@ import Syringe from 'lucide-react-native/icons/syringe';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { needsAdrenaline } from '@/domain/cpr/alerts';
 import type { CodeEventType } from '@/domain/cpr/code-log';
 import { describeNextDose, type Treatment } from '@/domain/cpr/doses';
 import { CPR_STRINGS } from '@/domain/cpr/strings';
 import { Icon } from '@/ui/icon';
-import { ScalePressable } from '@/ui/scale-pressable';
 import { Text } from '@/ui/text';
 import { useIsShortScreen } from '@/ui/use-is-short-screen';
 
@@ -36,32 +35,32 @@ function EventButton({ type, icon, title, caption, isHighlighted }: EventButtonP
     ? 'border-primary bg-primary'
     : 'border-control-border bg-surface';
   return (
-    <ScalePressable onPress={logEvent} className="flex-1">
-      <View
-        className={`grow items-center justify-center gap-0.5 rounded-card border p-1.5 ${isCompact ? 'min-h-16' : 'min-h-[76px]'} ${surfaceClasses}`}
-      >
-        <View className="flex-row items-center gap-1.5">
-          <Icon glyph={icon} color={isHighlighted ? 'onPrimary' : 'primary'} />
-          <Text
-            size="header"
-            font="strong"
-            color={isHighlighted ? 'onPrimary' : 'text'}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.1}
-            className="shrink"
-          >
-            {title}
-          </Text>
-        </View>
+    <Pressable
+      role="button"
+      onPress={logEvent}
+      className={`flex-1 items-center justify-center gap-0.5 rounded-card border p-1.5 active:opacity-60 ${isCompact ? 'min-h-16' : 'min-h-[76px]'} ${surfaceClasses}`}
+    >
+      <View className="flex-row items-center gap-1.5">
+        <Icon glyph={icon} color={isHighlighted ? 'onPrimary' : 'primary'} />
         <Text
-          size={isCompact ? 'label' : 'caption'}
-          color={isHighlighted ? 'onPrimary' : 'muted'}
-          className="text-center"
+          size="header"
+          font="strong"
+          color={isHighlighted ? 'onPrimary' : 'text'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.1}
+          className="shrink"
         >
-          {caption}
+          {title}
         </Text>
       </View>
-    </ScalePressable>
+      <Text
+        size={isCompact ? 'label' : 'caption'}
+        color={isHighlighted ? 'onPrimary' : 'muted'}
+        className="text-center"
+      >
+        {caption}
+      </Text>
+    </Pressable>
   );
 }
 
