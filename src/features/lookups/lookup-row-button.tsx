@@ -6,6 +6,7 @@ import { Keyboard, Pressable, View } from 'react-native';
 
 import type { LookupRow } from '@/domain/lookups/lookup-row';
 import type { Alias } from '@/domain/search/search-index';
+import { arePropsEqual } from '@/ui/are-props-equal';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 
@@ -49,11 +50,6 @@ const AliasLabel = memo(function AliasLabel({ kind }: Pick<Alias, 'kind'>) {
 interface LookupRowButtonProps {
   row: LookupRow;
   className?: string;
-}
-
-/** Each search reads its rows anew, so they are compared by value. */
-function arePropsEqual(previous: LookupRowButtonProps, next: LookupRowButtonProps): boolean {
-  return JSON.stringify(previous) === JSON.stringify(next);
 }
 
 /** A card row that opens the detail page of a code or a drug. */

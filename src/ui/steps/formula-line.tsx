@@ -10,6 +10,7 @@ import {
   type FormulaBox,
   splitAtLineBreaks,
 } from '@/domain/tool/typeset-formula';
+import { arePropsEqual } from '@/ui/are-props-equal';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 
@@ -164,11 +165,6 @@ interface FormulaLineProps {
   result?: StepResult;
 }
 
-/** Each evaluation builds new boxes, most of which equal the previous ones. */
-function isSameLine(previous: FormulaLineProps, next: FormulaLineProps): boolean {
-  return JSON.stringify(previous) === JSON.stringify(next);
-}
-
 /** One typeset formula: in symbols, or with values when it has a result. */
 export const FormulaLine = memo(function FormulaLine({ boxes, result }: FormulaLineProps) {
   const { t } = useTranslation('tool');
@@ -186,4 +182,4 @@ export const FormulaLine = memo(function FormulaLine({ boxes, result }: FormulaL
       </BoxRow>
     </View>
   );
-}, isSameLine);
+}, arePropsEqual);
