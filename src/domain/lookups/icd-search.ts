@@ -40,7 +40,12 @@ function joinCodes(query: string): string {
 function searchPhrase(version: IcdVersion, words: readonly string[]): SearchResult | undefined {
   const rows = openIcdRows(version);
   const stems = words.map((word) => word.replace(INFLECTED_WORD, '$1'));
-  return searchWords(rows, words) ?? searchWords(rows, stems) ?? searchCorrectedWords(rows, words);
+  const hasInflection = stems.some((stem, index) => stem !== words[index]);
+  return (
+    searchWords(rows, words) ??
+    (hasInflection ? searchWords(rows, stems) : undefined) ??
+    searchCorrectedWords(rows, words)
+  );
 }
 
 /** A diagnosis ends with its qualifiers, which the titles often lack: "entorse de tornozelo direito". */
